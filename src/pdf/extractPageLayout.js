@@ -1,0 +1,110 @@
+import { createTextRun, decodeSymbolFontWords } from './textRuns.js';
+
+// Distances are in multiples of the font size.
+const MAX_WORD_GAP = 0.9;
+const MIN_SPACE_GAP = 0.14;
+const MAX_OVERLAP = 0.6;
+const MAX_BASELINE_SHIFT = 0.45;
+const ASCENT = 0.8;
+const FRACTION_PRECISION = 1e4;
+
+function roundFraction(value) {
+  return Math.round(value * FRACTION_PRECISION) / FRACTION_PRECISION;
+}
+
+function findMostFrequent(runs, getKey) {
+  const characterCounts = new Map();
+  let bestKey;
+  for (const run of runs) {
+    const key = getKey(run);
+    characterCounts.set(key, (characterCounts.get(key) ?? 0) + run.text.length);
+    if (characterCounts.get(key) > (characterCounts.get(bestKey) ?? 0)) bestKey = key;
+  }
+  return bestKey;
+}
+
+function continuesLine(previous, run) {
+  const size = Math.max(previous.size, run.size);
+  const gap = run.left - previous.right;
+  return (
+    Math.abs(run.baseline - previous.baseline) <= MAX_BASELINE_SHIFT * size &&
+    gap <= MAX_WORD_GAP * size &&
+    gap >= -MAX_OVERLAP * size
+  );
+}
+
+function groupRunsIntoLines(runs) {
+  const lines = [];
+  let previous = null;
+  for (const run of runs) {
+    if (previous && continuesLine(previous, run)) lines[lines.length - 1].push(run);
+    else lines.push([run]);
+    previous = run;
+  }
+  return lines;
+}
+
+function joinRunTexts(runs) {
+  let text = runs[0].text;
+  for (let index = 1; index < runs.length; index += 1) {
+    const run = runs[index];
+    text += (run.left - runs[index - 1].right > MIN_SPACE_GAP * run.size ? ' ' : '') + run.text;
+  }
+  return decodeSymbolFontWords(text).replace(/\s+/g, ' ').trim();
+}
+
+/** Converts an upright rectangle in points to fractions of the displayed page. */
+function createDisplayedBox({ left, top, right, bottom }, rotation, { width, height }) {
+  const [x, y, boxWidth, boxHeight] = {
+    0: [left, top, right - left, bottom - top],
+    90: [top, height - right, bottom - top, right - left],
+    180: [width - right, height - bottom, right - left, bottom - top],
+    270: [width - bottom, left, bottom - top, right - left],
+  }[rotation];
+  return {
+    x: roundFraction(x / width),
+    y: roundFraction(y / height),
+    width: roundFraction(boxWidth / width),
+    height: roundFraction(boxHeight / height),
+  };
+}
+
+function createLine(runs, viewport, fontIndexes) {
+  const mainRun = runs.reduce((longest, run) => (run.text.length > longest.text.length ? run : longest));
+  const top = mainRun.baseline - ASCENT * mainRun.size;
+  const rectangle = {
+    left: runs[0].left,
+    right: runs[runs.length - 1].right,
+    top,
+    bottom: top + mainRun.size,
+  };
+  const fontName = findMostFrequent(runs, (run) => run.fontName);
+  if (!fontIndexes.has(fontName)) fontIndexes.set(fontName, fontIndexes.size);
+  return {
+    text: joinRunTexts(runs),
+    ...createDisplayedBox(rectangle, mainRun.rotation, viewport),
+    font: fontIndexes.get(fontName),
+  };
+}
+
+/**
+ * Returns the text layer of a pdf.js page as { width, height, lines, rotation? }. A line's box is one font size
+ * high, and `font` numbers its font within the page. Text that runs against the page's main direction
+ * (side tabs, watermarks, printer's marks) is left out.
+ */
+export async function extractPageLayout(pdfjsPage) {
+  const viewport = pdfjsPage.getViewport({ scale: 1 });
+  const { items } = await pdfjsPage.getTextContent();
+  const runs = items.map((item) => createTextRun(item, viewport)).filter(Boolean);
+  const rotation = findMostFrequent(runs, (run) => run.rotation) ?? 0;
+  const fontIndexes = new Map();
+  const lines = groupRunsIntoLines(runs.filter((run) => run.rotation === rotation)).map((lineRuns) =>
+    createLine(lineRuns, viewport, fontIndexes),
+  );
+  return {
+    width: Math.round(viewport.width),
+    height: Math.round(viewport.height),
+    lines,
+    ...(rotation === 0 ? {} : { rotation }),
+  };
+}

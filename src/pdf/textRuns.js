@@ -1,0 +1,49 @@
+const MAX_SKEW_DEGREES = 8;
+const SYMBOL_FONT_PATTERN = /[\uf020-\uf07e]/g;
+const SYMBOL_FONT_OFFSET = 0xf000;
+const SYMBOL_FONT_WORD_PATTERN = /^[A-Za-z0-9][A-Za-z0-9 :._-]*[A-Za-z0-9]$/;
+const INVISIBLE_PATTERN = /[\u200b\u2060\ufeff]/g;
+
+function multiplyMatrices([a, b, c, d, e, f], [g, h, i, j, k, l]) {
+  return [a * g + c * h, b * g + d * h, a * i + c * j, b * i + d * j, a * k + c * l + e, b * k + d * l + f];
+}
+
+/** Turns a point of the displayed page clockwise by `rotation`, so that text of that rotation runs to the right. */
+function rotatePoint(x, y, rotation, viewport) {
+  if (rotation === 90) return [viewport.height - y, x];
+  if (rotation === 180) return [viewport.width - x, viewport.height - y];
+  if (rotation === 270) return [y, viewport.width - x];
+  return [x, y];
+}
+
+/**
+ * Converts a pdf.js text item to { text, left, right, baseline, size, fontName, rotation } in upright points.
+ * Returns null for blank, diagonal (watermark) and off-page text.
+ */
+export function createTextRun(item, viewport) {
+  const text = item.str.replace(INVISIBLE_PATTERN, '');
+  if (text.trim() === '') return null;
+  const [a, b, c, d, x, y] = multiplyMatrices(viewport.transform, item.transform);
+  const size = Math.hypot(c, d);
+  if (size === 0 || x < -size || y < 0 || x > viewport.width || y > viewport.height + size) return null;
+
+  const degrees = (Math.atan2(-b, a) * 180) / Math.PI;
+  const quarterTurns = Math.round(degrees / 90);
+  if (Math.abs(degrees - quarterTurns * 90) > MAX_SKEW_DEGREES) return null;
+  const rotation = ((quarterTurns + 4) % 4) * 90;
+  const [left, baseline] = rotatePoint(x, y, rotation, viewport);
+  return { text, left, right: left + item.width, baseline, size, fontName: item.fontName, rotation };
+}
+
+/**
+ * Symbol fonts, seven-segment fonts among them, map ASCII to U+F020..U+F07E. Words are restored;
+ * a lone glyph is a bullet or an icon, and stays as it is.
+ */
+export function decodeSymbolFontWords(text) {
+  return text.replace(/[\uf020-\uf07e]{2,}/g, (glyphs) => {
+    const word = glyphs.replace(SYMBOL_FONT_PATTERN, (glyph) =>
+      String.fromCharCode(glyph.charCodeAt(0) - SYMBOL_FONT_OFFSET),
+    );
+    return SYMBOL_FONT_WORD_PATTERN.test(word.trim()) ? word : glyphs;
+  });
+}
