@@ -1,0 +1,81 @@
+import { parseISO } from 'date-fns/parseISO';
+import { addCalendarDays, countDaysBetween, SNOOZE_DAYS, WARRANTY_NOTICE_DAYS } from './schedule.js';
+
+// iOS drops pending notifications beyond 64.
+export const MAX_SCHEDULED_NOTIFICATIONS = 60;
+const LOCAL_FIRE_TIME = '09:00';
+const FOLLOW_UP_DAYS = 7;
+
+/** Returns { [notification type]: date } for an open reminder. */
+function computeNotificationDates({ kind, dueDate, warrantyEndDate, snoozeDate }) {
+  if (kind === 'maintenance') return { due: dueDate, followUp: addCalendarDays(dueDate, FOLLOW_UP_DAYS) };
+
+  const dates = { notice: addCalendarDays(warrantyEndDate, -WARRANTY_NOTICE_DAYS), end: warrantyEndDate };
+  const snoozeEndDate = snoozeDate && addCalendarDays(snoozeDate, SNOOZE_DAYS);
+  if (snoozeEndDate && !Object.values(dates).includes(snoozeEndDate)) dates.snooze = snoozeEndDate;
+  return dates;
+}
+
+function listOccurrences(reminder) {
+  return Object.entries(computeNotificationDates(reminder)).map(([type, date]) => ({
+    reminder,
+    type,
+    date,
+    fireTime: parseISO(`${date}T${LOCAL_FIRE_TIME}`).getTime(),
+  }));
+}
+
+function createMessage({ reminder, type, date }, translateMessage) {
+  const values = { product: reminder.productName };
+  if (reminder.kind === 'maintenance') {
+    return { title: reminder.title, body: translateMessage(`reminders:notification.${type}`, values) };
+  }
+  const count = countDaysBetween(date, reminder.warrantyEndDate);
+  const coveredKey = count === 0 ? 'warrantyEndsToday' : 'warrantyEnds';
+  const key = count < 0 ? 'warrantyEnded' : coveredKey;
+  return {
+    title: translateMessage(`reminders:notification.${key}.title`, { count }),
+    body: translateMessage(`reminders:notification.${key}.body`, values),
+  };
+}
+
+function createReminderNotification(occurrence, translateMessage) {
+  const { reminder, type, fireTime } = occurrence;
+  return {
+    id: `${reminder.id}:${type}`,
+    ...createMessage(occurrence, translateMessage),
+    fireTime,
+    reminder: { id: reminder.id, dueDate: reminder.dueDate },
+  };
+}
+
+function createOverflowNotification({ fireTime }, translateMessage) {
+  return {
+    id: 'overflow',
+    title: translateMessage('reminders:notification.overflow.title'),
+    body: translateMessage('reminders:notification.overflow.body'),
+    fireTime,
+    reminder: null,
+  };
+}
+
+/**
+ * Returns the nearest notifications after `currentTime`, in order, each as
+ * { id, title, body, fireTime (epoch milliseconds), reminder: { id, dueDate } | null }.
+ * If more exist than the limit, the last one asks the user to open the app, which schedules the next ones.
+ */
+export function planNotifications(openReminders, currentTime, translateMessage) {
+  const occurrences = openReminders
+    .flatMap(listOccurrences)
+    .filter((occurrence) => occurrence.fireTime > currentTime.getTime())
+    .sort((first, second) => first.fireTime - second.fireTime);
+  const overflowIndex =
+    occurrences.length > MAX_SCHEDULED_NOTIFICATIONS ? MAX_SCHEDULED_NOTIFICATIONS - 1 : -1;
+  return occurrences
+    .slice(0, MAX_SCHEDULED_NOTIFICATIONS)
+    .map((occurrence, index) =>
+      index === overflowIndex
+        ? createOverflowNotification(occurrence, translateMessage)
+        : createReminderNotification(occurrence, translateMessage),
+    );
+}
