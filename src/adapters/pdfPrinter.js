@@ -1,0 +1,28 @@
+import { getLocales } from 'expo-localization';
+import { printToFileAsync } from 'expo-print';
+import { AppError, detectDiskFull } from '../services/errors.js';
+
+const LETTER_PAPER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'VE'];
+
+function printHtml(html, { width, height, margin }) {
+  // iOS takes margins from this option, and Android from the document's @page rule.
+  const margins = { top: margin, right: margin, bottom: margin, left: margin };
+  // Without textZoom, Android scales the printed text by the phone's font size setting.
+  return detectDiskFull(() => printToFileAsync({ html, width, height, margins, textZoom: 100 }));
+}
+
+export function createPdfPrinter({ fileStore }) {
+  return {
+    getDefaultPaperSize: () => (LETTER_PAPER_REGIONS.includes(getLocales()[0].regionCode) ? 'letter' : 'a4'),
+
+    /** Prints `html` on `paper` ({ width, height, margin } in points) to `basePath` plus an extension. */
+    async createPdf(html, { paper, basePath }) {
+      const { uri } = await printHtml(html, paper);
+      // iOS resolves without a uri when rendering gives no data.
+      if (!uri) throw new AppError('PDF_FAILED', 'printToFileAsync returned no uri');
+      const path = `${basePath}.pdf`;
+      await fileStore.importFile(uri, path);
+      return { path, mimeType: 'application/pdf' };
+    },
+  };
+}
