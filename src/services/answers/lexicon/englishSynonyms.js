@@ -1,0 +1,262 @@
+// See synonyms.js for the format.
+export const ENGLISH_SYNONYMS = `
+  turn on, switch on, power on, power up, start up > start, activate, enable, power button, on off
+  turn off, switch off, power off, shut off, shut down, power down > stop, deactivate, disable, cancel, standby
+  activate, enable, engage > turn on, switch on, set
+  deactivate, disable, disengage > turn off, switch off, cancel, release
+  start, begin, launch > run, turn on, switch on, operate
+  stop, cancel, abort, terminate, interrupt > pause, end, reset, turn off
+  pause, suspend > interrupt, stop
+  finish, end, complete, done, over
+  restart, reboot > reset
+  reset, restore, factory setting, factory default > default, initialize
+  change, alter, modify, adjust > set, select, replace, switch, edit
+  set, configure, set up > adjust, select, setting, program
+  replace, swap, exchange, renew > change, new
+  choose, select, pick > set
+  increase, raise, turn up, boost > higher, adjust, more
+  decrease, reduce, lower, turn down > adjust, less
+  remove, take out, take off, pull out, get out, detach, lift out > dismantle, disassemble, unscrew
+  get rid, eliminate > remove, clean
+  delete, erase > remove, clear, cancel
+  take apart, dismantle, disassemble > remove
+  put, place, insert > load, add, position, fill, pour
+  add, fill, refill, top up, pour > load, put, replenish
+  install, fit, mount, hook up > installation, connect, assemble, attach, position
+  attach, fasten, secure, fix > fit, mount
+  fix, repair, solve > remedy, solution, troubleshooting
+  connect, hook up, link, pair > connection, plug
+  unplug, disconnect > mains plug, power plug
+  check, inspect, verify, test > see, view
+  see, view, look > display, show, check, watch
+  find, locate > search, location, position
+  show, display, indicate, appear
+  use, operate > run, operation
+  work, function, operate, run, respond
+  dead, nothing happens, no power > not work, not start, not operate, not turn on, not switch on
+  broken, faulty, defective, damaged > fault, malfunction, failure, not work
+  problem, fault, trouble, issue, malfunction, failure > error, troubleshooting
+  stuck, jammed, seized > blocked, not open, locked, not move
+  blocked, clogged, obstructed, plugged up, bunged up, blockage, obstruction > jammed, dirty
+  unblock, unclog > blocked, clogged, clean
+  close, shut
+  unlock, release > open, lock, deactivate
+  press, push, touch, tap > hold
+  turn, rotate, twist > spin, revolve
+  move, transport, relocate, moving house, ship, carry > transit, transportation
+  store, storage, put away > keep
+  save, memorize, remember > store, memory
+  throw away, throw out, dispose, disposal, discard, scrap, recycle > waste
+  buy, purchase, order > available, accessories
+  prevent, avoid > protect
+  allowed, permitted > suitable, safe
+  safe, suitable > proof, never
+  holiday, vacation, away, absence > long period, extended period, not used, long time
+  winter, frost, freezing weather > frozen, freeze, winterize
+  power cut, power failure, power outage, blackout, outage, power interruption, power loss, mains failure
+  power, electricity, mains, electric > energy, supply
+  energy saving, power saving, save energy, save power, save electricity, eco, economy > energy, consumption
+  bill, running cost, cheap > energy, consumption, saving, economy
+  consumption, usage, consume > kwh
+  watt, wattage > power, w, rating, output
+  volt, voltage > v, power supply
+  amp, amperage, ampere > current, fuse
+  socket, outlet, receptacle, power point > plug
+  cord, cable, lead, flex > wire
+  extension cord, extension lead, extension cable, power strip > adapter, multiple socket
+  fuse, circuit breaker, breaker > trip
+  earth, ground, earthed, grounded
+  battery, cell > charge
+  recharge, charge
+  button, key > control, switch, pad
+  knob, dial, selector > control
+  screen, display > panel, picture
+  light, lamp, bulb, globe, lighting, illumination > led, indicator
+  indicator, led, pilot light, warning light > light, lamp, symbol
+  symbol, icon > indicator
+  flash, blink, flicker
+  remote, remote control, clicker, zapper, handset > controller
+  clock, time of day, current time > time
+  timer, countdown > time, minute minder, delay
+  delay, postpone, later, delayed start, start later, overnight > timer, time delay, delay end, schedule
+  schedule, timetable > timer, program
+  program, programme, cycle, course > mode, setting
+  mode, function, feature, option > setting
+  child, children, kid, toddler, baby, infant > child lock, child safety, parental
+  child lock, childproof, child proof, safety lock, key lock, control lock, child safety, keypad lock > lock
+  password, pin, passcode > code
+  beep, buzzer, chime, bleep, audible signal, acoustic signal, signal tone, melody, jingle > sound, alarm, tone, signal
+  mute, silence > sound off, sound, volume, buzzer, beep, signal
+  quiet, silent > noise, night, sleep
+  noise, noisy, loud, racket > sound, vibration, volume, db
+  rattle, bang, knock, clunk, clatter, thump > noise, sound, vibration
+  hum, buzz, whine, squeak, squeal, grind, hiss, gurgle, click, crack > noise, sound
+  vibrate, vibration, shake, wobble, shudder, judder, rock > unbalanced, level, unstable
+  walk, jump, dance, wander > vibration, move
+  level, even, horizontal, straight > feet, align
+  feet, foot, leg > level
+  smell, odour, odor, stink, stinky, smelly, stench, whiff, reek > musty, fumes
+  smoke, fumes > burning, smell
+  spark, arc, arcing
+  leak, leakage, drip, seep, dribble > escape, overflow, spill
+  puddle, flood, water on floor, wet floor > leak, overflow
+  wet, damp, moist, soaking, soggy, sopping, dripping wet > not dry, moisture, water
+  condensation, moisture, mist, fog, steamed up, droplets, sweat, dew > humidity, steam
+  foam, suds, bubbles, lather, froth
+  mould, mold, mildew, mouldy, moldy > bacteria, odour
+  rust, rusty, corrosion, corrode
+  limescale, scale, lime, calcium, calc, chalk, mineral deposit, fur > descale, decalcify, deposit
+  descale, decalcify, delime, decalc > limescale, scale
+  hard water, water hardness > softener, limescale
+  dirty, soiled, grimy, filthy, dirt, grime, soil, gunk > not clean, stain, residue
+  stain, mark, spot, streak, smear > residue, film
+  cloudy, milky, haze, hazy, film > white, streak, deposit
+  residue, deposit, remains, leftover, build up, buildup > left
+  grease, greasy, fat, oil
+  clean, cleanse > wash, wipe, rinse, care
+  wipe, scrub > clean
+  maintenance, upkeep, look after, maintain, care > clean, service
+  disinfect, sanitize, sanitise, sterilize, sterilise > hygiene
+  hot, warm, heat > temperature, overheat
+  overheat, too hot > thermal
+  cold, cool, chilly, chill > temperature, not heat, not hot
+  lukewarm, tepid > not hot, cold, temperature, warm
+  temperature, temp, degrees > thermostat
+  preheat, warm up, heat up > heat
+  reheat, warm up > heat
+  defrost, thaw, unfreeze, de ice
+  ice, frost, icy, iced up > frozen, defrost
+  fast, quick, rapid, speedy, express, hurry > short, speed, super
+  slow, sluggish, ages, forever > long
+  big, large, bulky
+  small, little, tiny
+  maximum, max, most, highest, largest, biggest, limit > capacity, exceed
+  minimum, min, least, lowest, smallest
+  size, dimensions, measurements > width, height, depth
+  wide, width > dimensions
+  tall, height, high > dimensions
+  deep, depth > dimensions
+  weigh, weight, heavy > kg, mass
+  capacity, hold > load, volume, maximum
+  amount, quantity, dose, dosage
+  gap, clearance, space, distance, room > ventilation
+  duration, how long > time, minutes
+  warranty, guarantee
+  customer service, customer care, customer support, helpline, hotline, service centre, service center > contact
+  technician, engineer, repairman, installer, electrician, plumber > service, qualified
+  phone, telephone, mobile, smartphone, cell phone > mobile device, app
+  serial number, model number, rating plate, type plate, data plate, nameplate > label
+  first time, first use, initial, brand new > before using, getting started
+  spare, replacement part > accessories
+  door, hatch, porthole > lid
+  lid, cover, cap
+  seal, gasket, rubber > door seal
+  hose, pipe, tube > line
+  tap, faucet, spigot, stopcock > water supply, valve
+  drain, empty, pump out > discharge, drainage
+  inlet, intake > supply
+  filter, strainer, sieve, trap, mesh
+  tank, reservoir, container
+  drawer, dispenser, compartment > tray
+  shelf, shelves, rack > tray, basket, grid
+  fan, blower, ventilator > airflow
+  vent, ventilation, air outlet, grille, louver, louvre > airflow
+  inside, interior, cavity, inner, internal
+  outside, exterior, outer, external > housing, casing, cabinet, outdoor
+  back, rear, behind
+  top, upper
+  bottom, lower, base, underneath
+  washer, washing machine
+  dryer, drier, tumble dryer
+  laundry, clothes, clothing, garments, washing > load, items, fabric, textiles
+  detergent, soap, washing powder, washing liquid > powder, tablet, cleaner
+  tablet, tab, pod, capsule > detergent
+  softener, conditioner, fabric softener, fabric conditioner
+  drum, tub > basket
+  spin, spinning, wring > rpm
+  lint, fluff, fuzz > debris
+  crease, wrinkle, crumple > iron
+  duvet, comforter, quilt, blanket, bedding > bulky
+  delicate, gentle, fragile > silk, hand wash
+  wool, woollen, woolen, jumper, sweater, knitwear
+  coin, hairpin, foreign object, foreign body > object
+  forgot, forgotten > add
+  transit bolt, shipping bolt, transport bolt, transport screw, transit screw, packing bolt > transport lock
+  dishes, crockery, plates, tableware, dishware > items, load
+  cutlery, silverware, flatware > knives, forks, spoons
+  glasses, glassware
+  pot, pan, saucepan, cookware > dish, container, utensil
+  rinse aid, rinse agent, rinsing agent
+  spray arm, sprayer, spinner, propeller, wash arm
+  basket, rack
+  fridge, refrigerator > cooler
+  ice maker, icemaker, ice machine > ice
+  crisper, vegetable drawer, salad drawer
+  veg, veggies, vegetables
+  oven, cooker, stove, range
+  hob, cooktop, stovetop > burner, cooking zone
+  burner, ring, hotplate, cooking zone
+  grill, broil, broiler
+  turntable, glass plate, glass tray, rotating plate > plate
+  foil, tinfoil, aluminium, aluminum > metal
+  self clean, pyrolytic, pyrolysis, auto clean > clean
+  burnt, burned, scorched, overcooked > dark
+  undercooked, raw, underdone > not cooked
+  hood, extractor, range hood
+  coffee, espresso > brew
+  froth, foam, texture > steam
+  steam wand, frother, steam nozzle, steam pipe, steam arm > nozzle
+  portafilter, filter holder > handle
+  grounds, ground coffee, puck > coffee
+  grinder, mill > grind
+  weak, watery, thin > strength
+  strong, strength, intensity
+  cup, mug
+  jug, pitcher, carafe
+  drink, beverage
+  spout, outlet, nozzle
+  air conditioner, air conditioning, aircon, air con, ac
+  heating, radiator > heat
+  hot water, dhw, domestic hot water
+  shower, bath > hot water
+  boiler, furnace, water heater
+  dehumidify, humidity > dry
+  swing, oscillate, oscillation > louver, direction
+  vacuum, hoover, vacuum cleaner
+  suction, suck, pick up
+  dust bin, dustbin, dust container, dust cup, dust box, bin > dust bag
+  brush, roller, brush bar
+  dock, base station, charging station
+  tv, television, telly
+  picture, image, video > screen
+  sound, audio > volume, speaker
+  louder, quieter, softer > volume
+  bright, brightness, dim, dark > backlight
+  blurry, blurred, fuzzy, unclear > sharpness, distorted
+  subtitle, caption, closed caption
+  channel, station > broadcast
+  aerial, antenna
+  headphones, earphones, headset, earbuds
+  speaker, loudspeaker, soundbar
+  wifi, wi fi, wlan, wireless > network, internet
+  internet, online, web > network
+  router, access point, modem
+  app, application
+  update, upgrade > firmware, software
+  firmware, software
+  computer, pc, laptop
+  mirror, cast, screen share, screen mirroring
+  source, input
+  port, jack, connector, terminal > socket
+  log in, login, sign in > account
+  photo, picture
+  film, movie
+  voice, speech, speak, talk
+  colour, color
+  favourite, favorite
+  litre, liter
+  metre, meter
+  centre, center
+  automatic, auto, automatically, by itself, on its own
+  wrong, incorrect
+`;
