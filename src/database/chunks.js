@@ -5,6 +5,7 @@ const INSERTED_COLUMNS = [
   'sectionNumber',
   'language',
   'kind',
+  'isTroubleshooting',
   'heading',
   'headingTerms',
   'contextTerms',
@@ -15,6 +16,9 @@ const ROW_PLACEHOLDERS = `(${INSERTED_COLUMNS.map(() => '?').join(', ')})`;
 // Each statement is one native call on the phone, so rows are inserted many at a time.
 const ROWS_PER_INSERT = 100;
 
+/** The number of other terms that may separate a phrase's terms, as in "switch the oven off". */
+export const MAX_PHRASE_GAP = 1;
+
 /** Inserts a manual's chunks with consecutive ids from firstChunkId, and adds their terms to the FTS5 index. */
 export async function insertChunks(transaction, { manualId, firstChunkId }, chunks) {
   for (let start = 0; start < chunks.length; start += ROWS_PER_INSERT) {
@@ -22,6 +26,7 @@ export async function insertChunks(transaction, { manualId, firstChunkId }, chun
       ...chunk,
       id: firstChunkId + start + offset,
       manualId,
+      isTroubleshooting: Number(chunk.isTroubleshooting),
       blocksJson: JSON.stringify(chunk.blocks),
     }));
     await transaction.runStatement(
@@ -37,8 +42,10 @@ export async function insertChunks(transaction, { manualId, firstChunkId }, chun
   );
 }
 
-function quotePhrase(phrase) {
-  return `"${phrase.replaceAll('"', '""')}"`;
+/** Every term is quoted, so that none is read as FTS5 syntax. */
+function formatPhraseQuery(phrase) {
+  const quotedTerms = phrase.split(' ').map((term) => `"${term.replaceAll('"', '""')}"`);
+  return `NEAR(${quotedTerms.join(' ')}, ${MAX_PHRASE_GAP})`;
 }
 
 /**
@@ -47,7 +54,7 @@ function quotePhrase(phrase) {
  * FTS5's bm25() is not used because it reads each term's postings for the whole library.
  */
 export async function selectPostings(database, phrases, idRanges) {
-  const queries = phrases.flatMap((phrase) => [quotePhrase(phrase), `headingTerms : ${quotePhrase(phrase)}`]);
+  const queries = phrases.map(formatPhraseQuery).flatMap((query) => [query, `headingTerms : ${query}`]);
   const rows = await database.selectRows(
     `SELECT (
        SELECT json_group_array(chunkSearch.rowid) FROM json_each(?) AS idRange CROSS JOIN chunkSearch
@@ -66,7 +73,8 @@ export async function selectPostings(database, phrases, idRanges) {
 /** Returns the listed chunks without their blocks, which ranking does not need. */
 export function selectChunkTerms(database, chunkIds) {
   return database.selectRows(
-    `SELECT id, manualId, pageNumber, sectionNumber, language, kind, headingTerms, contextTerms, bodyTerms
+    `SELECT id, manualId, pageNumber, sectionNumber, language, kind, isTroubleshooting,
+       headingTerms, contextTerms, bodyTerms
      FROM chunks WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(chunkIds)],
   );

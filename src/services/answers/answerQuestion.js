@@ -1,59 +1,95 @@
-import { selectChunks, selectPostings } from '../../database/chunks.js';
+import { selectChunks } from '../../database/chunks.js';
 import { selectReadyManualIndexes } from '../../database/manualIndexes.js';
 import { AppError } from '../errors.js';
-import { isStep } from '../indexing/createChunks.js';
-import { extractTerms } from '../indexing/terms/extractTerms.js';
 import { answerErrorCodeQuestion } from './errorCodeAnswer.js';
+import { formatAnswerText } from './formatAnswerText.js';
+import { createPassage, mergeBoxes } from './passages/createPassage.js';
+import { isAnswer } from './search/coverage.js';
+import { resolveScope, searchChunks } from './search/searchChunks.js';
+import { P } from './search/P.js';
 
 export const MAX_QUESTION_LENGTH = 500;
-const MIN_COVERAGE = 0.5;
+const RETRIEVED_CHUNK_COUNT = 5;
+const NEIGHBOUR_OFFSETS = [-4, -3, -2, -1, 1, 2, 3, 4];
 
+function createAnswer(passages, retrievedChunks) {
+  return {
+    kind: passages.length > 0 ? 'passage' : 'notFound',
+    passages,
+    suggestedCodes: [],
+    retrievedChunks,
+  };
+}
+
+function describeChunk({ productId, manualId, pageNumber, heading, language, blocks }) {
+  const text = blocks
+    .map((block) => (block.marker ? `${block.marker} ${block.text}` : block.text))
+    .join('\n');
+  return {
+    productId,
+    manualId,
+    pageNumber,
+    heading,
+    text,
+    box: mergeBoxes(blocks.map((block) => block.box)),
+    language,
+  };
+}
+
+/** Returns the best chunk if it covers the question, and a close runner-up from another section. */
+function selectAnswerChunks(query, [best, ...others]) {
+  if (!best || !isAnswer(query, best)) return [];
+  const runnerUp = others.find(
+    (chunk) =>
+      chunk.kind === 'tableRow' ||
+      chunk.manualId !== best.manualId ||
+      chunk.sectionNumber !== best.sectionNumber,
+  );
+  return runnerUp && runnerUp.score >= P.SECOND * best.score && isAnswer(query, runnerUp)
+    ? [best, runnerUp]
+    : [best];
+}
+
+async function answerFromChunks(database, text, scope) {
+  const { query, rankedChunks } = await searchChunks(database, text, scope);
+  const topChunks = rankedChunks.slice(0, RETRIEVED_CHUNK_COUNT);
+  const answerChunks = selectAnswerChunks(query, topChunks);
+  const neighbourIds = answerChunks.flatMap(({ id }) => NEIGHBOUR_OFFSETS.map((offset) => id + offset));
+  const storedChunks = await selectChunks(database, [...topChunks.map(({ id }) => id), ...neighbourIds]);
+  const chunksById = new Map(storedChunks.map((chunk) => [chunk.id, chunk]));
+  const completeChunk = (chunk) => ({
+    ...chunk,
+    ...chunksById.get(chunk.id),
+    productId: scope.indexes.find((index) => index.manualId === chunk.manualId).productId,
+  });
+  const limits = [
+    { maxLength: P.LENGTH, maxStepsLength: P.STEPS_LENGTH },
+    { maxLength: P.SECOND_LENGTH, maxStepsLength: P.SECOND_LENGTH },
+  ];
+  const passages = answerChunks.map((chunk, rank) =>
+    createPassage(query, completeChunk(chunk), chunksById, limits[rank]),
+  );
+  const isShort = formatAnswerText({ passages }).length <= 1100;
+  return createAnswer(
+    isShort ? passages : passages.slice(0, 1),
+    topChunks.map(completeChunk).map(describeChunk),
+  );
+}
+
+/**
+ * Answers from the ready manuals of one product, or of all if productId is null, by quoting them.
+ * It uses no language model and saves nothing.
+ */
 export async function answerQuestion(context, { text, productId = null }) {
   const length = [...text].length;
   if (length > MAX_QUESTION_LENGTH) {
     throw new AppError('QUESTION_TOO_LONG', `question length ${length} exceeds ${MAX_QUESTION_LENGTH}`);
   }
-  const codeAnswer = await answerErrorCodeQuestion(context, { text, productIds: productId && [productId] });
-  if (codeAnswer) return codeAnswer;
   const indexes = await selectReadyManualIndexes(context.database, productId);
-  const language = indexes[0]?.languages[0];
-  const terms = [...new Set(extractTerms(text, language === 'und' ? 'en' : language))];
-  const ranges = indexes.map((index) => [index.firstChunkId, index.firstChunkId + index.chunkCount - 1]);
-  const scores = new Map();
-  for (const { chunkIds } of await selectPostings(context.database, terms, ranges)) {
-    for (const id of chunkIds) scores.set(id, (scores.get(id) ?? 0) + 1 / terms.length);
-  }
-  const ids = [...scores.keys()].sort((first, second) => scores.get(second) - scores.get(first)).slice(0, 5);
-  const chunks = (await selectChunks(context.database, ids)).sort(
-    (a, b) => ids.indexOf(a.id) - ids.indexOf(b.id),
-  );
-  const retrievedChunks = chunks.map(
-    ({ manualId, pageNumber, heading, blocks, language: chunkLanguage }) => ({
-      productId: indexes.find((index) => index.manualId === manualId).productId,
-      manualId,
-      pageNumber,
-      heading,
-      language: chunkLanguage,
-      box: blocks[0].box,
-      text: blocks.map((block) => block.text).join('\n'),
-    }),
-  );
-  if (!(scores.get(ids[0]) >= MIN_COVERAGE))
-    return { kind: 'notFound', passages: [], suggestedCodes: [], retrievedChunks };
-  const { manualId, pageNumber, box, ...best } = retrievedChunks[0];
-  const blocks = chunks[0].blocks.map((block) => ({
-    type: isStep(block) ? 'step' : 'paragraph',
-    text: block.text,
-    marker: block.marker,
-  }));
-  const passage = {
-    productId: best.productId,
-    manualId,
-    language: best.language,
-    code: null,
-    heading: best.heading,
-    blocks,
-    citations: [{ manualId, pageNumber, box }],
-  };
-  return { kind: 'passage', passages: [passage], suggestedCodes: [], retrievedChunks };
+  if (indexes.length === 0) return createAnswer([], []);
+  const scope = resolveScope(indexes, text);
+  const isWholeLibrary = productId === null && scope.indexes.length === indexes.length;
+  const productIds = isWholeLibrary ? null : [...new Set(scope.indexes.map((index) => index.productId))];
+  const codeAnswer = await answerErrorCodeQuestion(context, { text, productIds });
+  return codeAnswer ?? answerFromChunks(context.database, text, scope);
 }

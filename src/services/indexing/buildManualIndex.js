@@ -13,6 +13,9 @@ import { indexChunkTerms } from './terms/indexChunkTerms.js';
 /** Increment after a change to structure, chunks, terms or codes: older indexes are rebuilt from the layouts. */
 export const INDEX_VERSION = 1;
 
+// The term rules for a manual with too little text to detect any language.
+const FALLBACK_LANGUAGE = 'en';
+
 /** Returns the pages' determined languages, most frequent first. */
 function listLanguages(pages) {
   const pageCounts = new Map();
@@ -39,7 +42,7 @@ export async function buildManualIndex(context, manualId) {
     (page) => page.layout !== null,
   );
   const detectedLanguages = listLanguages(storedPages);
-  const languages = detectedLanguages.length > 0 ? detectedLanguages : ['und'];
+  const languages = detectedLanguages.length > 0 ? detectedLanguages : [FALLBACK_LANGUAGE];
   const structuredPages = await analyzeManualStructure(fillLanguages(storedPages, languages[0]));
   const { chunks, vocabulary } = await indexChunkTerms(createChunks(structuredPages));
 

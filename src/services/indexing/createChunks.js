@@ -1,7 +1,11 @@
+import { foldText } from '../foldText.js';
 import { splitSentences } from './splitSentences.js';
 
 const MAX_CHUNK_LENGTH = 800;
 const STEP_MARKER_PATTERN = /\d/;
+// Tested against folded headings and column headers.
+const TROUBLESHOOTING_PATTERN =
+  /troublesho|problem|symptom|\bcauses?\b|\bfaults?\b|malfunction|remed|solution|not work|what to do|before (you )?call|storung|ursache|abhilfe|fehler|was tun|depannage|anomalie|\bpannes?\b|que faire|\bcausa/;
 
 export function isStep(block) {
   return block.type === 'listItem' && STEP_MARKER_PATTERN.test(block.marker ?? '');
@@ -73,6 +77,9 @@ export function createChunks(structuredPages) {
       language: page.language,
       sectionNumber,
       kind: getChunkKind(page, group),
+      isTroubleshooting: TROUBLESHOOTING_PATTERN.test(
+        foldText([...headings, ...(group[0].columnHeaders ?? [])].join(' ')),
+      ),
       heading: headings.at(-1) ?? null,
       parentHeadings: headings.slice(0, -1),
       blocks: group,

@@ -1,0 +1,48 @@
+const MAX_TITLE_LENGTH = 120;
+const MAX_MERGED_LENGTH = 900;
+
+const splitItems = (cell) =>
+  cell
+    .split('\n')
+    .map((item) => item.trim())
+    .filter(Boolean);
+const joinItems = (cell) => splitItems(cell).join(' ');
+
+function formatDataCells({ cells, columnHeaders }, startIndex) {
+  return cells.slice(startIndex).flatMap((cell, offset) => {
+    const header = joinItems(columnHeaders?.[startIndex + offset] ?? '');
+    const text = splitItems(cell).join(', ');
+    return text === '' ? [] : { type: 'bullet', text: header ? `${header}: ${text}` : text };
+  });
+}
+
+function formatRow(row, startIndex, isTroubleshooting) {
+  const cells = row.cells.slice(startIndex);
+  if (!isTroubleshooting && cells.length > 1) return formatDataCells(row, startIndex);
+  const items = cells.flatMap(splitItems);
+  return items.map((text) => ({ type: items.length > 1 ? 'bullet' : 'paragraph', text }));
+}
+
+/** Returns the chunk's row, and the adjacent rows that repeat its first cell: further causes of one symptom. */
+function collectRows(chunk, sectionChunks) {
+  const firstCell = chunk.blocks[0].cells[0];
+  const siblings = sectionChunks.filter(
+    (other) => other.kind === 'tableRow' && firstCell !== '' && other.blocks[0].cells[0] === firstCell,
+  );
+  const length = siblings.reduce((sum, other) => sum + other.blocks[0].text.length - firstCell.length, 0);
+  return siblings.length > 0 && length <= MAX_MERGED_LENGTH ? siblings : [chunk];
+}
+
+/** Returns { heading, blocks, sources } for a table row. Its first cell is the heading. */
+export function selectRowExcerpt(chunk, sectionChunks) {
+  const rowChunks = collectRows(chunk, sectionChunks);
+  const [firstCell, ...otherCells] = chunk.blocks[0].cells;
+  const hasTitle = firstCell !== '' && firstCell.length <= MAX_TITLE_LENGTH && otherCells.some(Boolean);
+  return {
+    heading: hasTitle ? joinItems(firstCell) : chunk.heading,
+    blocks: rowChunks.flatMap(({ blocks }) =>
+      formatRow(blocks[0], hasTitle ? 1 : 0, chunk.isTroubleshooting),
+    ),
+    sources: rowChunks.map(({ pageNumber, blocks }) => ({ pageNumber, box: blocks[0].box })),
+  };
+}

@@ -1,0 +1,57 @@
+import { distance } from 'fastest-levenshtein';
+
+const MIN_CORRECTED_LENGTH = 4;
+const MIN_LENGTH_FOR_PLAIN_EDIT = 5;
+const MIN_LENGTH_FOR_ANY_SUBSTITUTION = 7;
+const MIN_LENGTH_FOR_TWO_EDITS = 9;
+const DOUBLED_LETTER_PATTERN = /(.)\1/g;
+const VOWEL_PATTERN = /[aeiouy]/g;
+const KEYBOARD_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
+const SIMILAR_SOUNDS = ['aeiouy', 'csz', 'ck', 'dt', 'fv'];
+
+function isTransposition(word, candidate) {
+  const index = [...word].findIndex((letter, position) => letter !== candidate[position]);
+  return candidate === word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
+}
+
+function isLikelySubstitution(word, candidate) {
+  const index = [...word].findIndex((letter, position) => letter !== candidate[position]);
+  const [typed, intended] = [word[index], candidate[index]];
+  return (
+    KEYBOARD_ROWS.some((row) => row.includes(typed + intended) || row.includes(intended + typed)) ||
+    SIMILAR_SOUNDS.some((letters) => letters.includes(typed) && letters.includes(intended))
+  );
+}
+
+const collapseDoubles = (word) => word.replace(DOUBLED_LETTER_PATTERN, '$1');
+const removeVowels = (word) => collapseDoubles(word).replace(VOWEL_PATTERN, '');
+
+/** Returns how unlikely it is that `word` is a typo for `candidate`, or Infinity if it is another word. */
+function computeTypoCost(word, candidate) {
+  const editCount = distance(word, candidate);
+  if (editCount > 2) return Infinity;
+  if (collapseDoubles(word) === collapseDoubles(candidate) || isTransposition(word, candidate)) return 1;
+  if (word.length < MIN_LENGTH_FOR_PLAIN_EDIT) return Infinity;
+  if (editCount === 1) {
+    // There is no dictionary to say that "bread" is a word, so it must not become "break".
+    if (word.length !== candidate.length || isLikelySubstitution(word, candidate)) return 2;
+    return word.length >= MIN_LENGTH_FOR_ANY_SUBSTITUTION ? 3 : Infinity;
+  }
+  if (word.length >= MIN_LENGTH_FOR_TWO_EDITS) return 4;
+  const isPhonetic =
+    word.length > MIN_LENGTH_FOR_PLAIN_EDIT &&
+    candidate.length > word.length &&
+    removeVowels(word) === removeVowels(candidate);
+  return isPhonetic ? 4 : Infinity;
+}
+
+/** Returns the words of `vocabulary` that `word` is most likely a typo for. */
+export function findCorrections(word, vocabulary) {
+  if (word.length < MIN_CORRECTED_LENGTH) return [];
+  const candidates = vocabulary.filter(
+    (candidate) => candidate[0] === word[0] && Math.abs(candidate.length - word.length) <= 2,
+  );
+  const costs = candidates.map((candidate) => computeTypoCost(word, candidate));
+  const minCost = Math.min(...costs);
+  return minCost === Infinity ? [] : candidates.filter((_, index) => costs[index] === minCost);
+}
