@@ -20,6 +20,7 @@ export function createMemoryNotifier(controls) {
     openSystemSettings: grantPermission,
     scheduleNotification: async (notification) => void notificationsById.set(notification.id, notification),
     cancelNotification: async (id) => void notificationsById.delete(id),
+    clearNotifications: async () => notificationsById.clear(),
     listScheduledNotifications: async () =>
       [...notificationsById.values()].sort((first, second) => first.fireTime - second.fireTime),
     addResponseListener(listener) {

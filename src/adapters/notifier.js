@@ -47,6 +47,12 @@ async function scheduleNotification({ id, title, body, fireTime, reminder }) {
   });
 }
 
+/** Removes scheduled and delivered notifications, both of which show product names. */
+async function clearNotifications() {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
 function mapRequest({ identifier, content: { title, body, data } }) {
   return { id: identifier, title, body, fireTime: data?.fireTime, reminder: data?.reminder ?? null };
 }
@@ -80,6 +86,7 @@ export function createNotifier() {
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
     listScheduledNotifications: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(mapRequest),
+    clearNotifications,
     addResponseListener,
   };
 }

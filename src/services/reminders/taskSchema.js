@@ -15,7 +15,7 @@ export function parseIntervalDays(input) {
 }
 
 /** Returns the schema of a task for both the form and the service. Messages are translation keys. */
-export function createTaskSchema(today) {
+export function createTaskSchema(today, storedLastDone = null) {
   // A title and a date are normalized as a product's name and purchase date are.
   const { name: requiredLine, purchaseDate: optionalDate } = productSchema.shape;
   return z.object({
@@ -26,6 +26,10 @@ export function createTaskSchema(today) {
       .nullish()
       .transform(parseIntervalDays)
       .refine((dayCount) => dayCount !== null, 'intervalInvalid'),
-    lastDone: optionalDate.refine((date) => date === null || date <= today, 'dateInFuture'),
+    // storedLastDone can be tomorrow after a flight to the west, and must not block an edit.
+    lastDone: optionalDate.refine(
+      (date) => date === null || date <= today || date === storedLastDone,
+      'dateInFuture',
+    ),
   });
 }

@@ -10,15 +10,21 @@ import { requireProduct } from '../products/products.js';
 import { changeReminder } from './changeReminder.js';
 import { getReminder } from './reminders.js';
 import { computeNextDueDate } from './schedule.js';
-import { createTaskSchema } from './taskSchema.js';
+import { createTaskSchema, parseIntervalDays } from './taskSchema.js';
 
-function parseTaskInput(context, input, storedLastDone = null) {
-  // A stored date can be tomorrow after a flight to the west, and must not block an edit.
-  const today = getToday(context);
-  const result = createTaskSchema(storedLastDone > today ? storedLastDone : today).safeParse(input);
+function parseTaskInput(context, input, storedLastDone) {
+  const result = createTaskSchema(getToday(context), storedLastDone).safeParse(input);
   if (result.success) return result.data;
   const fieldNames = result.error.issues.map((issue) => issue.path[0]);
   throw new AppError('TASK_INVALID', `task input has invalid fields: ${fieldNames.join(', ')}`);
+}
+
+/** Returns the due date that a form's values give `task` (undefined if new), or null if the interval is invalid. */
+export function previewDueDate({ intervalDays: intervalInput, lastDone }, task, today) {
+  const intervalDays = parseIntervalDays(intervalInput);
+  if (intervalDays === null) return null;
+  if (task?.intervalDays === intervalDays && task.lastDone === lastDone) return task.dueDate;
+  return computeNextDueDate(lastDone ?? task?.creationDate ?? today, intervalDays);
 }
 
 /** Sets lastDone to the latest completion, recomputes the due date, and clears the snooze. */

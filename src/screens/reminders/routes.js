@@ -1,0 +1,7 @@
+import { ReminderDetailScreen } from './ReminderDetailScreen.js';
+import { TaskFormScreen } from './TaskFormScreen.js';
+
+export const REMINDER_ROUTES = [
+  { name: 'ReminderDetail', component: ReminderDetailScreen },
+  { name: 'TaskForm', component: TaskFormScreen },
+];

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useServiceContext } from '../../context/ServiceContext.js';
+import { markReminderDone, snoozeReminder } from '../../services/reminders/reminderActions.js';
+import { showChangeToast } from './changeToast.js';
+import { useSingleTapAction } from './useSingleTapAction.js';
+
+/** Returns the handlers that every view of a reminder shares. Each takes the reminder. */
+export function useReminderActions() {
+  const context = useServiceContext();
+  const navigation = useNavigation();
+
+  const markDone = useSingleTapAction(async (reminder, completionDate) =>
+    showChangeToast(context, 'markDone', await markReminderDone(context, reminder.id, completionDate)),
+  );
+  const snooze = useSingleTapAction(async (reminder) =>
+    showChangeToast(context, 'snooze', await snoozeReminder(context, reminder)),
+  );
+
+  function openDetail(reminder) {
+    navigation.navigate('ReminderDetail', { reminderId: reminder.id });
+  }
+
+  /** Opens the page that a task or suggestion came from, or else asks the product's manuals. */
+  function openInstructions({ productId, title, manualId, pageNumber, boxJson }) {
+    if (manualId) navigation.navigate('ManualViewer', { manualId, pageNumber, box: JSON.parse(boxJson) });
+    else
+      navigation.navigate('Tabs', { screen: 'Ask', params: { productId, question: title } }, { pop: true });
+  }
+
+  return { markDone, snooze, openDetail, openInstructions };
+}
