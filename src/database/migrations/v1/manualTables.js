@@ -20,7 +20,7 @@ export const MANUAL_TABLES = `
     createdAt TEXT NOT NULL
   );
   CREATE INDEX manualsByProduct ON manuals (productId);
-  CREATE INDEX manualsByStatus ON manuals (status);
+  CREATE INDEX manualsByStatus ON manuals (status, indexVersion);
 
   CREATE TABLE manualPages (
     id TEXT PRIMARY KEY,
@@ -30,6 +30,7 @@ export const MANUAL_TABLES = `
     language TEXT NOT NULL DEFAULT 'und',
     ocrConfidence REAL NOT NULL DEFAULT 0,
     isHardToRead INTEGER NOT NULL DEFAULT 0,
+    hasUnreadWriting INTEGER NOT NULL DEFAULT 0,
     text TEXT NOT NULL DEFAULT '',
     layoutJson TEXT,
     UNIQUE (manualId, pageNumber)

@@ -1,0 +1,92 @@
+import { rotateBox, rotateSize, unrotateBox } from './boxes.js';
+import { countLineCharacters, isGarbledText, joinLineTexts } from './textQuality.js';
+
+// In multiples of the line's height. A wider gap separates table cells or columns.
+const MAX_WORD_GAP = 1.2;
+const MIN_LINE_CONFIDENCE = 0.55;
+const TABLE_BORDER_PATTERN = /^[|_]*$/;
+const UNSPACED_SCRIPT_GAP_PATTERN = /([\u3000-\u9fff]) (?=[\u3000-\u9fff])/g;
+
+function convertToFractions({ x, y, width, height }, imageSize) {
+  return {
+    x: x / imageSize.width,
+    y: y / imageSize.height,
+    width: width / imageSize.width,
+    height: height / imageSize.height,
+  };
+}
+
+/** Returns the clockwise turn that makes a line's words run to the right. */
+function detectLineRotation(words) {
+  const [first, last] = [words[0], words[words.length - 1]];
+  const [deltaX, deltaY] = [last.x - first.x, last.y - first.y];
+  if (Math.abs(deltaX) >= Math.abs(deltaY)) return deltaX >= 0 ? 0 : 180;
+  return deltaY < 0 ? 90 : 270;
+}
+
+/** ML Kit reads sideways and inverted text, but does not report the angle. The order of the words shows it. */
+function detectPageRotation(wordLines) {
+  const wordCounts = { 0: 0, 90: 0, 180: 0, 270: 0 };
+  for (const words of wordLines) wordCounts[detectLineRotation(words)] += words.length - 1;
+  return [0, 90, 180, 270].reduce((best, rotation) =>
+    wordCounts[rotation] > wordCounts[best] ? rotation : best,
+  );
+}
+
+function splitAtWideGaps(words, uprightSize) {
+  const lineHeight = Math.max(...words.map((word) => word.height)) * uprightSize.height;
+  const runs = [];
+  words.forEach((word, index) => {
+    const previous = words[index - 1];
+    const gap = previous ? (word.x - previous.x - previous.width) * uprightSize.width : Infinity;
+    if (gap > MAX_WORD_GAP * lineHeight) runs.push([word]);
+    else runs[runs.length - 1].push(word);
+  });
+  return runs;
+}
+
+/** The height is that of the tallest word, not of the union, which grows with a photo's skew. */
+function createLine(words, rotation) {
+  const tallestWord = words.reduce((tallest, word) => (word.height > tallest.height ? word : tallest));
+  const x = Math.min(...words.map((word) => word.x));
+  const width = Math.max(...words.map((word) => word.x + word.width)) - x;
+  const text = words.map((word) => word.text).join(' ');
+  return {
+    text: text.replace(UNSPACED_SCRIPT_GAP_PATTERN, '$1'),
+    ...unrotateBox({ x, y: tallestWord.y, width, height: tallestWord.height }, rotation),
+  };
+}
+
+function isConfident(words) {
+  const confidenceSum = words.reduce((sum, word) => sum + (word.confidence ?? 1) * word.text.length, 0);
+  return confidenceSum >= MIN_LINE_CONFIDENCE * countLineCharacters(words);
+}
+
+/**
+ * Builds a text recognizer's result. `wordLines` holds each line's words as { text, x, y, width, height,
+ * confidence? } in pixels. `lines` has only the readable lines, and `rejectedLength` counts the characters of
+ * the others. `confidence` is the readable share, because ML Kit reports none.
+ */
+export function createRecognitionResult(imageSize, wordLines) {
+  const textLines = wordLines
+    .map((words) => words.filter((word) => !TABLE_BORDER_PATTERN.test(word.text.trim())))
+    .filter((words) => words.length > 0);
+  const rotation = detectPageRotation(textLines);
+  const turnUpright = (word) => ({ ...word, ...rotateBox(convertToFractions(word, imageSize), rotation) });
+  const runs = textLines.flatMap((words) =>
+    splitAtWideGaps(words.map(turnUpright), rotateSize(imageSize, rotation)),
+  );
+
+  const allLines = runs.map((words) => createLine(words, rotation));
+  const lines = allLines.filter((line, index) => isConfident(runs[index]) && !isGarbledText(line.text));
+  const [readableLength, totalLength] = [lines, allLines].map(countLineCharacters);
+  return {
+    text: joinLineTexts(lines),
+    confidence: totalLength === 0 ? 0 : readableLength / totalLength,
+    rejectedLength: totalLength - readableLength,
+    width: imageSize.width,
+    height: imageSize.height,
+    rotation,
+    lines,
+  };
+}

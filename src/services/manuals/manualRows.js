@@ -1,0 +1,33 @@
+import { insertManual, selectManual, updateManualRow } from '../../database/manuals.js';
+import { getTimestamp } from '../dates.js';
+import { AppError } from '../errors.js';
+
+export const NO_ERROR = { errorCode: null, errorMessage: null };
+
+export async function requireManual(database, manualId) {
+  const manual = await selectManual(database, manualId);
+  if (!manual) throw new AppError('MANUAL_NOT_FOUND', `manualId ${manualId} does not exist`);
+  return manual;
+}
+
+/** Inserts a manual and returns its complete row. */
+export async function createManualRow(context, transaction, values) {
+  const id = context.idGenerator.createId();
+  await insertManual(transaction, { id, createdAt: getTimestamp(context), ...values });
+  return selectManual(transaction, id);
+}
+
+export async function updateManual(context, manualId, values) {
+  await updateManualRow(context.database, manualId, values);
+  context.changes.publishChange('manuals');
+}
+
+/** Stops the manual's job, runs `task`, and lets the queue continue from the state that `task` left. */
+export async function runWithJobStopped(context, manualId, task) {
+  await context.manualQueue.cancelManuals([manualId]);
+  try {
+    return await task();
+  } finally {
+    context.manualQueue.enqueueManual(manualId);
+  }
+}
