@@ -88,3 +88,13 @@ export async function selectChunks(database, chunkIds) {
   );
   return rows.map(({ blocksJson, ...chunk }) => ({ ...chunk, blocks: JSON.parse(blocksJson) }));
 }
+
+/** Returns a manual's distinct headings in one language, in order, and whether each has numbered steps. */
+export function selectHeadings(database, manualId, language) {
+  return database.selectRows(
+    `SELECT heading, MAX(kind = 'steps') AS hasSteps FROM chunks
+     WHERE manualId = ? AND language = ? AND heading IS NOT NULL AND kind IN ('text', 'steps')
+     GROUP BY heading ORDER BY MIN(id)`,
+    [manualId, language],
+  );
+}
