@@ -46,7 +46,7 @@ function drawContents(writer, manual) {
   });
 }
 
-function drawChapter(writer, chapter) {
+export function drawChapter(writer, chapter) {
   drawTitle(writer, chapter.title);
   const bottom = chapter.blocks.reduce((top, block) => drawBlock(writer, block, top), FIRST_BLOCK_TOP);
   if (bottom > FOOTER_TOP)

@@ -1,3 +1,4 @@
+// A draft is the photographed pages that share productId and manualId. manualId is null for a new manual.
 export const CAPTURE_TABLES = `
   CREATE TABLE capturePages (
     id TEXT PRIMARY KEY,
@@ -7,4 +8,5 @@ export const CAPTURE_TABLES = `
     imagePath TEXT NOT NULL
   );
   CREATE INDEX capturePagesByProduct ON capturePages (productId, position);
+  CREATE INDEX capturePagesByManual ON capturePages (manualId);
 `;

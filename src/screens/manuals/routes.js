@@ -1,0 +1,3 @@
+import { ManualViewerScreen } from './ManualViewerScreen.js';
+
+export const MANUAL_ROUTES = [{ name: 'ManualViewer', component: ManualViewerScreen }];

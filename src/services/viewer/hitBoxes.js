@@ -1,0 +1,68 @@
+import {
+  collapseWhitespace,
+  createSearchText,
+  findMatchOffsets,
+  foldQuery,
+  foldSearchText,
+} from './searchText.js';
+
+// A layout has one box a line, so positions inside a line are estimated from sans-serif widths, in ems.
+const CHARACTER_WIDTHS = [
+  [/[ijl'’|]/, 0.22],
+  [/[ ftI.,:;!/]/, 0.28],
+  [/[r()-]/, 0.33],
+  [/[cksvxyzJ]/, 0.5],
+  [/[mMW%]/, 0.86],
+  [/[wA-ZÀ-Þ]/, 0.69],
+  [/[\u0300-\u036f\u00ad]/, 0],
+  [/[\u3000-\ud7ff\uff00-\uff60]/, 1],
+];
+const DEFAULT_CHARACTER_WIDTH = 0.56;
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u06ff]/;
+
+function estimateWidth(character) {
+  return CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_CHARACTER_WIDTH;
+}
+
+/** Converts a range of offsets in the folded line to fractions of the line's length, in reading direction. */
+function measureRange(lineText, startOffset, endOffset) {
+  let offset = 0;
+  let widthBefore = 0;
+  let widthThroughEnd = 0;
+  let totalWidth = 0;
+  for (const character of collapseWhitespace(lineText)) {
+    const nextOffset = offset + foldSearchText(character).length;
+    totalWidth += estimateWidth(character);
+    if (nextOffset <= startOffset) widthBefore = totalWidth;
+    if (offset < endOffset) widthThroughEnd = totalWidth;
+    offset = nextOffset;
+  }
+  return { start: widthBefore / totalWidth, end: widthThroughEnd / totalWidth };
+}
+
+function sliceLineBox(line, { start, end }, rotation) {
+  const { x, y, width, height } = line;
+  // Text that needs a turn of 90 degrees runs upwards, and text that needs 180 runs leftwards.
+  const runsBackwards = (rotation === 90 || rotation === 180) !== RIGHT_TO_LEFT_PATTERN.test(line.text);
+  const from = runsBackwards ? 1 - end : start;
+  const isVertical = rotation === 90 || rotation === 270;
+  return isVertical
+    ? { x, y: y + from * height, width, height: (end - start) * height }
+    : { x: x + from * width, y, width: (end - start) * width, height };
+}
+
+/** Returns, for each hit on the page in the order of searchManual, its boxes: one for each line it touches. */
+export function findHitBoxes({ lines, rotation = 0 }, query) {
+  const foldedQuery = foldQuery(query);
+  const { text, lineOffsets } = createSearchText(lines);
+  return findMatchOffsets(text, foldedQuery).map((hitStart) => {
+    const hitEnd = hitStart + foldedQuery.length;
+    return lines.flatMap((line, index) => {
+      const lineStart = lineOffsets[index];
+      const lineEnd = lineOffsets[index + 1] ?? text.length;
+      if (hitEnd <= lineStart || hitStart >= lineEnd) return [];
+      const range = measureRange(line.text, hitStart - lineStart, hitEnd - lineStart);
+      return range.end > range.start ? [sliceLineBox(line, range, rotation)] : [];
+    });
+  });
+}
