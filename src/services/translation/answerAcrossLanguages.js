@@ -1,23 +1,57 @@
+import { selectReadyManualIndexes } from '../../database/manualIndexes.js';
 import { selectForeignManuals } from '../../database/translations.js';
 import { answerQuestion } from '../answers/answerQuestion.js';
 import { answerErrorCodeQuestion } from '../answers/errorCodeAnswer.js';
+import { narrowScope } from '../answers/search/productScope.js';
+import { detectQuestionLanguages } from '../answers/search/questionLanguage.js';
 import { detectLanguage } from '../indexing/detectLanguage.js';
-import { getTargetLanguage, isSupportedLanguage } from './languages.js';
+import { splitWords } from '../indexing/terms/splitWords.js';
+import { BUILT_IN_LANGUAGE, getTargetLanguage, isSupportedLanguage } from './languages.js';
 import { PACK_MISSING } from './packErrors.js';
 import { createManualTextTranslator } from './translateManualText.js';
 
-/** A question that is too short for detection is taken to be in the language that the user reads. */
-async function resolveQuestionLanguage(context, text) {
-  const language = detectLanguage(text);
-  return isSupportedLanguage(language) ? language : getTargetLanguage(context);
+/** Function words decide. A question without any is taken to be in the language that the user reads. */
+async function resolveQuestionLanguage(context, text, manualLanguages) {
+  const candidates = [
+    detectLanguage(text),
+    await getTargetLanguage(context),
+    BUILT_IN_LANGUAGE,
+    ...manualLanguages,
+  ];
+  return detectQuestionLanguages(splitWords(text), candidates.filter(isSupportedLanguage))[0];
 }
 
-async function listForeignLanguages({ database }, productId, questionLanguage) {
-  const manuals = await selectForeignManuals(database, questionLanguage);
-  const languages = manuals
-    .filter((manual) => productId === null || manual.productId === productId)
+/**
+ * Returns the question's language, the languages of the manuals in scope that lack it, and the product to search.
+ * A product that the question names sets the scope here, because translation would change its name.
+ */
+async function planTranslatedSearch(context, { text, productId }) {
+  const indexes = await selectReadyManualIndexes(context.database, productId);
+  if (indexes.length === 0) return { targetLanguages: [] };
+  const sourceLanguage = await resolveQuestionLanguage(
+    context,
+    text,
+    indexes.flatMap((index) => index.languages),
+  );
+  const scopeIndexes = narrowScope(indexes, text, sourceLanguage).indexes;
+  const foreignLanguages = (await selectForeignManuals(context.database, sourceLanguage))
+    .filter((manual) => scopeIndexes.some((index) => index.productId === manual.productId))
     .map((manual) => manual.language);
-  return [...new Set(languages)].filter(isSupportedLanguage);
+  const [{ productId: firstProductId, name }] = scopeIndexes;
+  const isOneProduct = scopeIndexes.every((index) => index.productId === firstProductId);
+  return {
+    sourceLanguage,
+    targetLanguages: [...new Set(foreignLanguages)].filter(isSupportedLanguage),
+    product: isOneProduct ? { id: firstProductId, name } : null,
+  };
+}
+
+/** Retrieval ignores a product's name only as the user saved it, so its translation is removed here. */
+async function translateQuestion(context, text, { product, ...languages }) {
+  const translateManualText = createManualTextTranslator(context, languages);
+  const translation = (await translateManualText(text)).toLowerCase();
+  if (!product) return translation;
+  return translation.replace((await translateManualText(product.name)).toLowerCase(), '');
 }
 
 /**
@@ -32,12 +66,18 @@ export async function answerAcrossLanguages(context, { text, productId }) {
   // A code is the same in every language, so no translation would find it.
   if (await answerErrorCodeQuestion(context, { text, productIds: productId && [productId] })) return result;
 
-  const sourceLanguage = await resolveQuestionLanguage(context, text);
+  const { sourceLanguage, targetLanguages, product } = await planTranslatedSearch(context, {
+    text,
+    productId,
+  });
   const missingPacks = new Set();
-  for (const targetLanguage of await listForeignLanguages(context, productId, sourceLanguage)) {
+  for (const targetLanguage of targetLanguages) {
     try {
-      const searchText = await createManualTextTranslator(context, { sourceLanguage, targetLanguage })(text);
-      const translatedAnswer = await answerQuestion(context, { text: searchText, productId });
+      const searchText = await translateQuestion(context, text, { sourceLanguage, targetLanguage, product });
+      const translatedAnswer = await answerQuestion(context, {
+        text: searchText,
+        productId: product?.id ?? null,
+      });
       if (translatedAnswer.kind === 'notFound') continue;
       return { answer: translatedAnswer, searchText, isTranslated: true, missingPacks: [] };
     } catch (error) {

@@ -1,3 +1,4 @@
+import { foldText } from '../foldText.js';
 import { getSettings, updateSettings } from '../settings/settings.js';
 
 /** The languages that ML Kit translates, each with its name in that language. Hermes has no Intl.DisplayNames. */
@@ -68,8 +69,6 @@ export const SUPPORTED_LANGUAGES = Object.keys(NATIVE_LANGUAGE_NAMES);
 /** ML Kit translates through English, whose pack is part of the app. */
 export const BUILT_IN_LANGUAGE = 'en';
 
-export const UNDETERMINED_LANGUAGE = 'und';
-
 // Codes that phones report for languages that ML Kit names differently.
 const LANGUAGE_ALIASES = { nb: 'no', nn: 'no', iw: 'he', in: 'id', fil: 'tl' };
 
@@ -93,4 +92,13 @@ export async function getTargetLanguage(context) {
 export function setTargetLanguage(context, language) {
   const targetLanguage = language === getDefaultTargetLanguage(context) ? null : language;
   return updateSettings(context, { targetLanguage });
+}
+
+/** Returns the supported languages whose name or native name contains searchText, ordered by name. */
+export function searchLanguages(searchText, getLanguageName) {
+  const foldedText = foldText(searchText.trim());
+  const containsText = (name) => foldText(name).includes(foldedText);
+  return SUPPORTED_LANGUAGES.filter(
+    (language) => containsText(getLanguageName(language)) || containsText(NATIVE_LANGUAGE_NAMES[language]),
+  ).sort((first, second) => getLanguageName(first).localeCompare(getLanguageName(second)));
 }

@@ -1,5 +1,6 @@
 import { listErrorCodes } from '../answers/errorCodeAnswer.js';
-import { isSupportedLanguage, UNDETERMINED_LANGUAGE } from './languages.js';
+import { UNDETERMINED_LANGUAGE } from '../indexing/detectLanguage.js';
+import { isSupportedLanguage } from './languages.js';
 import { PACK_MISSING } from './packErrors.js';
 import { createManualTextTranslator } from './translateManualText.js';
 

@@ -20,7 +20,7 @@ async function translatePassageText({ heading, blocks, generatedBlocks }, transl
  * Returns runTranslation's result for a passage, plus sourceLanguage and targetLanguage. Its `translation` is
  * { language, heading, blocks, generatedBlocks }; the code and the citations never change.
  */
-export async function translatePassage(context, passage) {
+async function translatePassage(context, passage) {
   const manual = await selectManual(context.database, passage.manualId);
   const targetLanguage = await getTargetLanguage(context);
   const languages = { sourceLanguage: resolveSourceLanguage(passage.language, manual), targetLanguage };
@@ -38,18 +38,23 @@ export async function translatePassage(context, passage) {
   return { ...result, ...languages };
 }
 
-/** Returns translatePassage's result for each passage of a saved question, by passage id, and saves new ones. */
+/** Returns translatePassage's result for each passage, by passage id. */
+export async function translatePassages(context, passages) {
+  const results = await mapInSequence(passages, (passage) => translatePassage(context, passage));
+  return Object.fromEntries(passages.map((passage, index) => [passage.id, results[index]]));
+}
+
+/** Returns translatePassages' result for a saved question, and saves the new translations with it. */
 export async function translateAnswer(context, questionId) {
-  const question = await selectQuestion(context.database, questionId);
-  const resultsByPassageId = {};
-  for (const passage of question?.passages ?? []) {
-    const result = await translatePassage(context, passage);
-    if (result.translation && result.translation !== passage.translation) {
-      await updatePassageTranslation(context.database, passage.id, result.translation);
+  const passages = (await selectQuestion(context.database, questionId))?.passages ?? [];
+  const results = await translatePassages(context, passages);
+  for (const passage of passages) {
+    const { translation } = results[passage.id];
+    if (translation && translation !== passage.translation) {
+      await updatePassageTranslation(context.database, passage.id, translation);
     }
-    resultsByPassageId[passage.id] = result;
   }
-  return resultsByPassageId;
+  return results;
 }
 
 export async function setTranslationShown(context, questionId, isShown) {

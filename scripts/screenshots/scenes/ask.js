@@ -1,0 +1,139 @@
+import { openPreview, setControls } from '../../preview/previewPage.js';
+import { scene } from '../scene.js';
+
+const READ_TIMEOUT_MILLISECONDS = 120_000;
+
+function createControls(page, t) {
+  const pressButton = (name) => page.getByRole('button', { name }).first().click();
+  return {
+    pressButton,
+    openTab: (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).click(),
+    goBack: () =>
+      page
+        .getByRole('button', { name: t('actions.back'), exact: true })
+        .last()
+        .click(),
+    async selectScope(name) {
+      await pressButton(t('ask:scope.label', { name: '' }));
+      await page.getByRole('radio', { name }).click();
+    },
+    async sendQuestion(text) {
+      await page.getByLabel(t('ask:composer.label')).fill(text);
+      await pressButton(t('ask:composer.send'));
+      await page
+        .getByRole('button', { name: t('ask:deleteQuestion', { text }) })
+        .first()
+        .waitFor();
+    },
+  };
+}
+
+async function openSampleAsk(page, t, parameters) {
+  await openPreview(page, { scenario: 'sample', ...parameters });
+  const controls = createControls(page, t);
+  await controls.openTab('Ask');
+  await page.getByLabel(t('ask:composer.label')).waitFor({ timeout: READ_TIMEOUT_MILLISECONDS });
+  await page
+    .getByRole('progressbar')
+    .first()
+    .waitFor({ state: 'hidden', timeout: READ_TIMEOUT_MILLISECONDS });
+  return controls;
+}
+
+scene('ask without manuals', async ({ page, t, capture }) => {
+  await openPreview(page);
+  await createControls(page, t).openTab('Ask');
+  await capture('ask-no-manuals');
+});
+
+scene('ask', async ({ page, t, capture }) => {
+  const { pressButton, goBack, selectScope, sendQuestion } = await openSampleAsk(page, t);
+  await capture('ask-welcome');
+
+  await pressButton(t('ask:scope.label', { name: '' }));
+  await capture('ask-scope-picker');
+  await page.getByRole('radio', { name: 'Dishwasher' }).click();
+  await sendQuestion('what does e5 mean?');
+  await sendQuestion('how do I bake bread?');
+  await capture('ask-answer');
+
+  await pressButton(t('ask:codes.title'));
+  await capture('ask-error-codes');
+  await pressButton(/^E5/);
+  await capture('ask-error-code-detail');
+  await goBack();
+  await page.getByRole('searchbox', { name: t('ask:codes.search') }).fill('Q77');
+  await capture('ask-error-codes-no-match');
+  await goBack();
+
+  await sendQuestion('error ES');
+  await capture('ask-did-you-mean');
+  await sendQuestion('How do I clean the filter?');
+  await capture('ask-steps');
+  await setControls(page, { languageModel: 'echo' });
+  await sendQuestion('How do I add rinse aid?');
+  await capture('ask-model-wording');
+
+  await selectScope(t('allProducts'));
+  await sendQuestion('E1');
+  await capture('ask-several-products');
+  await pressButton(t('ask:deleteQuestion', { text: 'E1' }));
+  await page.getByLabel(t('ask:composer.label')).fill('Why is it so loud? '.repeat(28));
+  await capture('ask-too-long');
+
+  await page.evaluate(() => {
+    window.dogear.adapters.textGenerator.generateText = () => new Promise(() => {});
+  });
+  await page.getByLabel(t('ask:composer.label')).fill('How do I add salt?');
+  await pressButton(t('ask:composer.send'));
+  await capture('ask-thinking');
+});
+
+scene('translation', async ({ page, t, capture }) => {
+  const { pressButton, goBack, openTab, selectScope, sendQuestion } = await openSampleAsk(page, t);
+  // The target language is English in every project, as it is after a choice in Settings.
+  await openTab('Settings');
+  await pressButton(t('translation:translateInto'));
+  await page
+    .getByRole('button', { name: t('translation:translateInto') })
+    .last()
+    .click();
+  await capture('translation-languages');
+  await page.getByRole('searchbox', { name: t('translation:picker.search') }).fill('English');
+  await page.getByRole('radio').click();
+  await page.getByRole('heading', { name: t('translation:settings.packs') }).waitFor();
+  await goBack();
+
+  await openTab('Ask');
+  await selectScope('Coffee machine');
+  await sendQuestion('How do I descale it?');
+  await capture('translation-question-offer');
+  await sendQuestion('F03');
+  await pressButton(t('ask:answer.translate'));
+  await capture('translation-answer-offer');
+  await pressButton(/Bedienungsanleitung/);
+  await page.getByRole('button', { name: t('viewer:modes.translation'), exact: true }).click();
+  await capture('translation-pack-offer');
+
+  const pressPackButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();
+  await pressPackButton('actions.notNow');
+  await capture('translation-pack-declined');
+  await setControls(page, { network: 'offline' });
+  await pressPackButton('translation:pack.download');
+  await capture('translation-pack-offline');
+  for (const packDownload of ['fail', 'timeout', 'delay']) {
+    await setControls(page, { network: 'online', packDownload });
+    await pressPackButton('actions.retry');
+    await capture(`translation-pack-${packDownload}`);
+  }
+  await setControls(page, { packDownload: 'succeed' });
+  await capture('translation-page');
+  await goBack();
+  await capture('translation-answer');
+
+  await openTab('Settings');
+  await pressButton(t('translation:translateInto'));
+  await capture('translation-settings');
+  await pressButton(t('translation:settings.deletePack', { language: t('translation:languages.de') }));
+  await capture('translation-delete-pack');
+});
