@@ -1,14 +1,19 @@
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
-import { AppError, detectDiskFull } from '../services/errors.js';
+import { AppError } from '../services/errors.js';
 
 const LETTER_PAPER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'VE'];
 
-function printHtml(html, { width, height, margin }) {
+async function printHtml(html, { width, height, margin }) {
   // iOS takes margins from this option, and Android from the document's @page rule.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  // Without textZoom, Android scales the printed text by the phone's font size setting.
-  return detectDiskFull(() => printToFileAsync({ html, width, height, margins, textZoom: 100 }));
+  try {
+    // Without textZoom, Android scales the printed text by the phone's font size setting.
+    return await printToFileAsync({ html, width, height, margins, textZoom: 100 });
+  } catch (error) {
+    // expo-print drops the cause of a failed write, so a full disk cannot be told apart.
+    throw new AppError('PDF_FAILED', `printToFileAsync failed: ${error.message}`, { cause: error });
+  }
 }
 
 export function createPdfPrinter({ fileStore }) {
