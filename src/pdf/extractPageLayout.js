@@ -1,10 +1,6 @@
-import { createTextRun, decodeSymbolFontWords } from './textRuns.js';
+import { groupRunsIntoLines, joinRunTexts } from './textLines.js';
+import { createTextRuns } from './textRuns.js';
 
-// Distances are in multiples of the font size.
-const MAX_WORD_GAP = 0.9;
-const MIN_SPACE_GAP = 0.14;
-const MAX_OVERLAP = 0.6;
-const MAX_BASELINE_SHIFT = 0.45;
 const ASCENT = 0.8;
 const FRACTION_PRECISION = 1e4;
 
@@ -21,36 +17,6 @@ function findMostFrequent(runs, getKey) {
     if (characterCounts.get(key) > (characterCounts.get(bestKey) ?? 0)) bestKey = key;
   }
   return bestKey;
-}
-
-function continuesLine(previous, run) {
-  const size = Math.max(previous.size, run.size);
-  const gap = run.left - previous.right;
-  return (
-    Math.abs(run.baseline - previous.baseline) <= MAX_BASELINE_SHIFT * size &&
-    gap <= MAX_WORD_GAP * size &&
-    gap >= -MAX_OVERLAP * size
-  );
-}
-
-function groupRunsIntoLines(runs) {
-  const lines = [];
-  let previous = null;
-  for (const run of runs) {
-    if (previous && continuesLine(previous, run)) lines[lines.length - 1].push(run);
-    else lines.push([run]);
-    previous = run;
-  }
-  return lines;
-}
-
-function joinRunTexts(runs) {
-  let text = runs[0].text;
-  for (let index = 1; index < runs.length; index += 1) {
-    const run = runs[index];
-    text += (run.left - runs[index - 1].right > MIN_SPACE_GAP * run.size ? ' ' : '') + run.text;
-  }
-  return decodeSymbolFontWords(text).replace(/\s+/g, ' ').trim();
 }
 
 /** Converts an upright rectangle in points to fractions of the displayed page. */
@@ -95,12 +61,12 @@ function createLine(runs, viewport, fontIndexes) {
 export async function extractPageLayout(pdfjsPage) {
   const viewport = pdfjsPage.getViewport({ scale: 1 });
   const { items } = await pdfjsPage.getTextContent();
-  const runs = items.map((item) => createTextRun(item, viewport)).filter(Boolean);
+  const runs = createTextRuns(items, viewport);
   const rotation = findMostFrequent(runs, (run) => run.rotation) ?? 0;
   const fontIndexes = new Map();
-  const lines = groupRunsIntoLines(runs.filter((run) => run.rotation === rotation)).map((lineRuns) =>
-    createLine(lineRuns, viewport, fontIndexes),
-  );
+  const lines = groupRunsIntoLines(runs.filter((run) => run.rotation === rotation))
+    .map((lineRuns) => createLine(lineRuns, viewport, fontIndexes))
+    .filter((line) => line.text !== '');
   return {
     width: Math.round(viewport.width),
     height: Math.round(viewport.height),

@@ -1,7 +1,7 @@
+import { decodeGlyphIndexFonts } from './decodeGlyphs.js';
+
 const MAX_SKEW_DEGREES = 8;
-const SYMBOL_FONT_PATTERN = /[\uf020-\uf07e]/g;
-const SYMBOL_FONT_OFFSET = 0xf000;
-const SYMBOL_FONT_WORD_PATTERN = /^[A-Za-z0-9][A-Za-z0-9 :._-]*[A-Za-z0-9]$/;
+const MAX_OVERPRINT_SHIFT = 0.12;
 const INVISIBLE_PATTERN = /[\u200b\u2060\ufeff]/g;
 
 function multiplyMatrices([a, b, c, d, e, f], [g, h, i, j, k, l]) {
@@ -20,7 +20,7 @@ function rotatePoint(x, y, rotation, viewport) {
  * Converts a pdf.js text item to { text, left, right, baseline, size, fontName, rotation } in upright points.
  * Returns null for blank, diagonal (watermark) and off-page text.
  */
-export function createTextRun(item, viewport) {
+function createTextRun(item, viewport) {
   const text = item.str.replace(INVISIBLE_PATTERN, '');
   if (text.trim() === '') return null;
   const [a, b, c, d, x, y] = multiplyMatrices(viewport.transform, item.transform);
@@ -35,15 +35,23 @@ export function createTextRun(item, viewport) {
   return { text, left, right: left + item.width, baseline, size, fontName: item.fontName, rotation };
 }
 
-/**
- * Symbol fonts, seven-segment fonts among them, map ASCII to U+F020..U+F07E. Words are restored;
- * a lone glyph is a bullet or an icon, and stays as it is.
- */
-export function decodeSymbolFontWords(text) {
-  return text.replace(/[\uf020-\uf07e]{2,}/g, (glyphs) => {
-    const word = glyphs.replace(SYMBOL_FONT_PATTERN, (glyph) =>
-      String.fromCharCode(glyph.charCodeAt(0) - SYMBOL_FONT_OFFSET),
-    );
-    return SYMBOL_FONT_WORD_PATTERN.test(word.trim()) ? word : glyphs;
-  });
+function isOverprint(run, other) {
+  const maxShift = MAX_OVERPRINT_SHIFT * run.size;
+  return Math.abs(run.left - other.left) < maxShift && Math.abs(run.baseline - other.baseline) < maxShift;
+}
+
+/** Returns the readable runs of a page in drawing order. Text drawn twice (shadows, false bold) counts once. */
+export function createTextRuns(items, viewport) {
+  const runsByText = new Map();
+  const runs = [];
+  for (const item of items) {
+    const run = createTextRun(item, viewport);
+    if (!run) continue;
+    if (!runsByText.has(run.text)) runsByText.set(run.text, []);
+    const equalRuns = runsByText.get(run.text);
+    if (equalRuns.some((other) => isOverprint(run, other))) continue;
+    equalRuns.push(run);
+    runs.push(run);
+  }
+  return decodeGlyphIndexFonts(runs);
 }

@@ -1,0 +1,1 @@
+export const ERROR_CODE_TABLES = ''; // PLACEHOLDER

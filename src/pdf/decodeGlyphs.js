@@ -1,0 +1,71 @@
+// Repairs the text of fonts whose PDF has no usable Unicode mapping.
+
+// A TrueType font without a mapping yields glyph indexes. Most such fonts use the standard Macintosh glyph
+// order, in which index 3 is the space, 3..97 are ASCII and the accented letters follow.
+const SPACE_GLYPH = '\u0003';
+const ASCII_GLYPH_OFFSET = 29;
+const FIRST_GLYPH_INDEX = 3;
+const FIRST_EXTENDED_GLYPH_INDEX = 98;
+const EXTENDED_GLYPHS =
+  'ÄÅÇÉÑÖÜáàâäãåçéèêëíìîïñóòôöõúùûü†°¢£§•¶ß®©™´¨≠ÆØ∞±≤≥¥µ∂∑∏π∫ªºΩæø¿¡¬√ƒ≈∆«»…ÀÃÕŒœ–—“”‘’÷◊ÿŸ⁄€‹›ﬁﬂ';
+const VOWEL_PATTERN = /[aeiou]/gi;
+const LETTER_PATTERN = /[a-z]/gi;
+const MIN_LETTER_SHARE = 0.5;
+const MIN_VOWEL_SHARE = 0.25;
+
+// Symbol fonts, seven-segment fonts among them, map ASCII to U+F020..U+F07E.
+const SYMBOL_FONT_OFFSET = 0xf000;
+const SYMBOL_GLYPH_PATTERN = /[\uf020-\uf07e]/g;
+const SYMBOL_WORD_PATTERN = /[\uf030-\uf039\uf041-\uf05a\uf061-\uf07a][\uf020-\uf07e]+/g;
+const SYMBOL_CODE_CHARACTER_PATTERN =
+  /[\uf030-\uf039\uf041-\uf05a](?=[:.-]?\d)|(?<=\b[A-Z]{1,3}[ :.-]?)[\uf030-\uf039]/g;
+
+// pdf.js often takes the advance of a ligature for a space. Few real words end in "fi" or "fl".
+const SPLIT_LIGATURE_PATTERN = /(?<![wWhH]i-?|dé|suf|[Pp]ro(?=fi ))(f[il]) (?=[a-zà-ÿ])/g;
+
+function decodeGlyphIndex(character) {
+  const index = character.charCodeAt(0);
+  if (character === ' ' || index < FIRST_GLYPH_INDEX) return character;
+  if (index < FIRST_EXTENDED_GLYPH_INDEX) return String.fromCharCode(index + ASCII_GLYPH_OFFSET);
+  return (
+    EXTENDED_GLYPHS[index - FIRST_EXTENDED_GLYPH_INDEX]?.replace('ﬁ', 'fi').replace('ﬂ', 'fl') ?? character
+  );
+}
+
+function decodeGlyphIndexes(text) {
+  return Array.from(text, decodeGlyphIndex).join('');
+}
+
+function isReadable(text) {
+  const letterCount = text.match(LETTER_PATTERN)?.length ?? 0;
+  const vowelCount = text.match(VOWEL_PATTERN)?.length ?? 0;
+  return letterCount >= MIN_LETTER_SHARE * text.length && vowelCount >= MIN_VOWEL_SHARE * letterCount;
+}
+
+/** Decodes the runs of each font that yields glyph indexes, provided that the result reads as words. */
+export function decodeGlyphIndexFonts(runs) {
+  const suspectFonts = new Set(
+    runs.filter((run) => run.text.includes(SPACE_GLYPH)).map((run) => run.fontName),
+  );
+  const decodableFonts = [...suspectFonts].filter((fontName) => {
+    const fontRuns = runs.filter((run) => run.fontName === fontName);
+    return isReadable(decodeGlyphIndexes(fontRuns.map((run) => run.text).join('')));
+  });
+  return runs.map((run) =>
+    decodableFonts.includes(run.fontName) ? { ...run, text: decodeGlyphIndexes(run.text) } : run,
+  );
+}
+
+function decodeSymbolGlyphs(glyphs) {
+  return glyphs.replace(SYMBOL_GLYPH_PATTERN, (glyph) =>
+    String.fromCharCode(glyph.charCodeAt(0) - SYMBOL_FONT_OFFSET),
+  );
+}
+
+/** Restores symbol-font words and split ligatures. A lone symbol is a bullet or an icon, and stays. */
+export function repairLineText(text) {
+  return text
+    .replace(SYMBOL_WORD_PATTERN, decodeSymbolGlyphs)
+    .replace(SYMBOL_CODE_CHARACTER_PATTERN, decodeSymbolGlyphs)
+    .replace(SPLIT_LIGATURE_PATTERN, '$1');
+}

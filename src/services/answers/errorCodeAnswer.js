@@ -1,0 +1,7 @@
+// PLACEHOLDER
+export async function answerErrorCodeQuestion() {
+  return null;
+}
+export async function listErrorCodes() {
+  return [];
+}

@@ -1,0 +1,106 @@
+// How manuals print error codes, and the key under which all spellings of one code meet.
+
+const SEPARATOR = String.raw`(?:\s?[-–:._]\s?|\s)?`;
+// E5, E:15, F.28, i20, Err 3, dE1, 4C2, E0A, and two-part codes such as E:61-03 and F8 E1.
+const LETTER_FIRST_CODE = String.raw`(?:[A-Za-z]{1,3}(?:\s?[-–:._]\s?)?|(?:[A-Z]{1,2}|[Ee][Rr]{1,2}) )\d{1,4}(?:[A-Z]{1,2}\d{0,2}|[a-f]|[-.]\d{1,3}|[ -][A-Z]\d{1,2})?`;
+const DIGIT_FIRST_CODE = String.raw`\d{1,3}-?[A-Z]{1,2}\d?`;
+const PREFIXED_LETTER_CODE = String.raw`(?:E[Rr]{1,2}${SEPARATOR}|[EF][-:.])[A-Za-z]{1,2}`;
+
+/** The source of a pattern for codes that hold both letters and digits. It has no capturing group. */
+export const MIXED_CODE_SOURCE = `(?:${LETTER_FIRST_CODE}|${DIGIT_FIRST_CODE})`;
+
+const MIXED_CODE_PATTERN = new RegExp(`^${MIXED_CODE_SOURCE}$`);
+const NUMBER_CODE_PATTERN = /^\d{1,5}(?:[-.]\d{1,3})?$/;
+// Capitals, or the mixed case of a seven-segment display: OE, dE, tCL, CLrFLtr.
+const DISPLAY_LETTERS_PATTERN = new RegExp(
+  `^(?:[A-Z]{1,4}|(?=.{2,8}$)[A-Za-z]*[a-z][A-Z][A-Za-z]*|[A-Z]{2}[a-z]{1,2}|[A-Z]{1,2}[-.][A-Z]{1,2}|${PREFIXED_LETTER_CODE})$`,
+);
+const SHORT_WORD_PATTERN = /^[A-Za-z]{1,5}$/;
+
+const MAX_LABEL_LENGTH = 120;
+const MAX_RANGE_SIZE = 100;
+const DECORATION_PATTERN = /["“”„«»‘’'`*[\]<>]|^[-–\s]+|[-–:.\s]+$/g;
+const LABEL_PREFIX_PATTERN =
+  /^(?:(?:error|fault|alarm|fehler|st[öo]rung|erreur|d[ée]faut)[ -]?(?:code|no\.?|nr\.?)?|code(?: d.erreur| erreur)?)\s*:?\s*(?=\S)/i;
+const LIST_SEPARATOR_PATTERN =
+  /\s*(?:[,;/&|\n()]|\b(?:or|and|oder|und|bzw\.?|ou|et)\s|(?<=\d)ou(?=[A-Z]))\s*/;
+const RANGE_PATTERN =
+  /^([A-Za-z]{0,3}[-:. ]?)(\d{1,4})\s*(?:[-–~…]|\.{2,3}|to|bis|à)\s*([A-Za-z]{0,3}[-:. ]?)(\d{1,4})$/;
+const CODE_PART_PATTERN = /[A-Z]+|\d+/g;
+const LEADING_ZERO_PATTERN = /^0+(?=\d)/;
+const DIGIT_PATTERN = /\d/;
+
+/** Returns one key for all spellings of a code: "e5", "E-05" and "E: 5" give "E5"; "E:61-03" gives "E61-3". */
+export function normalizeCode(code) {
+  const parts = code.toUpperCase().match(CODE_PART_PATTERN) ?? [];
+  return parts
+    .map((part, index) => {
+      const followsNumber = index > 0 && DIGIT_PATTERN.test(parts[index - 1]) && DIGIT_PATTERN.test(part);
+      return (followsNumber ? '-' : '') + part.replace(LEADING_ZERO_PATTERN, '');
+    })
+    .join('');
+}
+
+/** Returns 'mixed' (E5), 'number' (161), 'letters' (dE), 'word' (Unb, or any short word) or null. */
+export function classifyCode(text) {
+  if (MIXED_CODE_PATTERN.test(text)) return 'mixed';
+  if (NUMBER_CODE_PATTERN.test(text)) return 'number';
+  if (DISPLAY_LETTERS_PATTERN.test(text)) return 'letters';
+  return SHORT_WORD_PATTERN.test(text) ? 'word' : null;
+}
+
+function expandRange(text) {
+  const match = RANGE_PATTERN.exec(text);
+  if (!match) return null;
+  const [, prefix, first, lastPrefix, last] = match;
+  const size = Number(last) - Number(first) + 1;
+  // "E:21-30" has no second prefix, and is one two-part code.
+  if (normalizeCode(prefix) !== normalizeCode(lastPrefix) || size < 2 || size > MAX_RANGE_SIZE) return null;
+  return Array.from(
+    { length: size },
+    (_, offset) => prefix + String(Number(first) + offset).padStart(first.length, '0'),
+  );
+}
+
+function parseListItem(item) {
+  const text = item.replace(DECORATION_PATTERN, '').trim();
+  if (text === '') return [];
+  const rangeCodes = expandRange(text);
+  if (rangeCodes) return rangeCodes;
+  const words = text.split(' ');
+  const isSeries = words.length > 1 && words.every((word) => classifyCode(word) === 'mixed');
+  // "F8 E1" is one code, and "E1 E2" is two.
+  if (isSeries && (words.length > 2 || words[0][0] === words[1][0] || !classifyCode(text))) return words;
+  if (classifyCode(text)) return [text];
+  return words.length > 1 && words.every((word) => classifyCode(word) === 'number') ? words : null;
+}
+
+/** Returns the codes of a text that holds nothing else ("E5", "dC, dC1", "Error 12", "F1 to F4"), or []. */
+export function parseCodeLabel(text) {
+  if (text.length > MAX_LABEL_LENGTH) return [];
+  const codes = [];
+  for (const item of text.split(LIST_SEPARATOR_PATTERN)) {
+    const itemCodes = parseListItem(item.replace(LABEL_PREFIX_PATTERN, ''));
+    if (!itemCodes) return [];
+    codes.push(...itemCodes);
+  }
+  return codes;
+}
+
+const MAX_CODE_LINE_LENGTH = 24;
+
+/** Tells whether a line holds only codes that no word or plain number could be mistaken for. */
+export function isCodeLine(text) {
+  if (text.length > MAX_CODE_LINE_LENGTH) return false;
+  const kinds = parseCodeLabel(text).map(classifyCode);
+  return kinds.length > 0 && kinds.every((kind) => kind === 'mixed' || kind === 'letters');
+}
+
+const LEADING_CODE_PATTERN = new RegExp(
+  String.raw`^["“„«]?\s?(${MIXED_CODE_SOURCE}|[A-Za-z][A-Z](?=\s?[:=–]))["”“»]?(?:\s?[:=–-]\s|\s[A-ZÀ-Þ])`,
+);
+
+/** Tells whether a line opens with a code and goes on to explain it. */
+export function startsWithCode(text) {
+  return LEADING_CODE_PATTERN.test(text);
+}

@@ -1,0 +1,77 @@
+// Divides a page into regions in reading order: { lines } for one column of text, or { rows } for a table.
+import { compareByCenterY, getLast, groupIntoLevels, isOnSameLevel, measureBounds } from './geometry.js';
+import { findGutterRun, splitAtCrossedGutters, splitAtGutters } from './gutters.js';
+import { groupColumns } from './tableColumns.js';
+import { splitIntoRows } from './tableRows.js';
+import { isCodeLine } from '../errorCodes/codeSyntax.js';
+import { SECTION_NUMBER_PATTERN, WORD_PATTERN } from './vocabulary.js';
+
+const MIN_TITLE_SIZE_RATIO = 1.18;
+const MIN_TITLE_LENGTH = 6;
+
+/** A header that is centred above its column can leave a gutter of its own; this joins the two again. */
+function mergeHeaderColumns(columns) {
+  const mergedColumns = [];
+  for (const lines of columns) {
+    const previous = getLast(mergedColumns);
+    const [header, body] = previous && previous.length < lines.length ? [previous, lines] : [lines, previous];
+    const isHeaderOnly =
+      previous &&
+      header.length === 1 &&
+      body.length > 1 &&
+      header[0].bottom <= body[0].top &&
+      columns.some((other) => other !== header && other.some((line) => isOnSameLevel(line, header[0])));
+    if (isHeaderOnly) mergedColumns.push([...mergedColumns.pop(), ...lines].sort(compareByCenterY));
+    else mergedColumns.push(lines);
+  }
+  return mergedColumns;
+}
+
+export function isTitleLine(line, style) {
+  if (line.text.length < MIN_TITLE_LENGTH || isCodeLine(line.text)) return false;
+  const isLarge = line.size >= MIN_TITLE_SIZE_RATIO * style.bodySize && WORD_PATTERN.test(line.text);
+  return isLarge || SECTION_NUMBER_PATTERN.test(line.text);
+}
+
+function splitTable(columns, style) {
+  const lines = columns.flat().sort(compareByCenterY);
+  const isBesideOthers = (title) =>
+    lines.some(
+      (line) =>
+        line !== title &&
+        line.top < title.bottom - title.size / 3 &&
+        line.bottom > title.top + title.size / 3,
+    );
+  const title = lines.find((line) => isTitleLine(line, style) && !isBesideOthers(line));
+  if (title) {
+    const index = lines.indexOf(title);
+    return [
+      ...splitIntoRegions(lines.slice(0, index), style),
+      { lines: [title] },
+      ...splitIntoRegions(lines.slice(index + 1), style),
+    ];
+  }
+  const allColumns = columns.flatMap((columnLines) => splitAtCrossedGutters(columnLines, style.bodySize));
+  return [{ rows: splitIntoRows(allColumns, style), columnBounds: allColumns.map(measureBounds) }];
+}
+
+function splitColumns(lines, style) {
+  const columns = mergeHeaderColumns(splitAtGutters(lines, style.bodySize));
+  if (columns.length === 1) return [{ lines }];
+  const groups = groupColumns(columns, style);
+  if (groups.length === 1) return splitTable(groups[0], style);
+  if (groupIntoLevels(lines).length === 1) return [{ lines }];
+  return groups.flatMap((group) => splitIntoRegions(group.flat().sort(compareByCenterY), style));
+}
+
+/** Splits `lines`, sorted from top to bottom, at the main gutter, and then each part in the same way. */
+export function splitIntoRegions(lines, style) {
+  if (lines.length === 0) return [];
+  const run = findGutterRun(lines, style.bodySize);
+  if (!run) return [{ lines }];
+  return [
+    ...splitIntoRegions(lines.slice(0, run.start), style),
+    ...splitColumns(lines.slice(run.start, run.end), style),
+    ...splitIntoRegions(lines.slice(run.end), style),
+  ];
+}

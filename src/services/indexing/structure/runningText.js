@@ -1,0 +1,104 @@
+// Finds what is printed on page after page: running headers and footers, page numbers, tabs and watermarks.
+import { isCodeLine } from '../errorCodes/codeSyntax.js';
+import { getLast, isOnSameLevel } from './geometry.js';
+import { isLabelLine } from './paragraphs.js';
+import { isColumnHeaderText, LONE_BULLET_PATTERN, LONE_STEP_NUMBER_PATTERN } from './vocabulary.js';
+
+// Positions are in page fractions.
+const MARGIN_SIZE = 0.115;
+const POSITION_STEP = 0.012;
+const MIN_MARGIN_REPEAT_COUNT = 3;
+const MIN_BODY_REPEAT_COUNT = 5;
+const MIN_BODY_REPEAT_SHARE = 0.4;
+const MIN_TITLE_SIZE_RATIO = 1.25;
+const MIN_PAGE_NUMBER_GAP = 0.6;
+const TITLE_LOOKBACK_PAGE_COUNT = 2;
+const NUMBER_PATTERN = /\b\d+\b/g;
+const BARE_NUMBER_PATTERN = /^\d{1,3}$/;
+const PAGE_NUMBER_PATTERN =
+  /^(?:[-–] ?|(?:page|seite|p\.|EN|GB|DE|FR)[ -]*)?\d{1,3}(?: ?[-–]| ?(?:\/|of|von|sur) ?\d{1,3})?$/i;
+
+function isInMargin({ box }) {
+  const isTall = box.height > box.width && box.height > MARGIN_SIZE / 4;
+  const center = isTall ? box.x + box.width / 2 : box.y + box.height / 2;
+  return center < MARGIN_SIZE || center > 1 - MARGIN_SIZE;
+}
+
+/** Numbers in a margin are masked. A page number is keyed by its distance from pageIndex, which is constant. */
+function computeRepeatText(line, pageIndex) {
+  if (!isInMargin(line)) return line.text;
+  if (BARE_NUMBER_PATTERN.test(line.text)) return `#${Number(line.text) - pageIndex}`;
+  return line.text.replace(NUMBER_PATTERN, '#');
+}
+
+function computePositionKey(line, pageIndex, offset = 0) {
+  return `${Math.round(line.box.y / POSITION_STEP) + offset}|${computeRepeatText(line, pageIndex)}`;
+}
+
+function countPagesByKey(pageLines) {
+  const pageCounts = new Map();
+  for (const [pageIndex, lines] of pageLines.entries()) {
+    for (const key of new Set(lines.map((line) => computePositionKey(line, pageIndex)))) {
+      pageCounts.set(key, (pageCounts.get(key) ?? 0) + 1);
+    }
+  }
+  return pageCounts;
+}
+
+/** Table headers, codes and warning labels may well stand at the same place on several pages. */
+function canBeRunningText(line, lines) {
+  if (isLabelLine(line) || LONE_BULLET_PATTERN.test(line.text) || LONE_STEP_NUMBER_PATTERN.test(line.text))
+    return false;
+  const levelLines = lines.filter((other) => isOnSameLevel(line, other));
+  if (levelLines.filter((other) => isColumnHeaderText(other.text)).length > 1) return false;
+  return !(isCodeLine(line.text) && /\d/.test(line.text));
+}
+
+/** Removes a number that stands alone above or below all other text. */
+export function removePageNumbers(lines) {
+  const textLines = lines.filter((line) => !PAGE_NUMBER_PATTERN.test(line.text));
+  if (textLines.length === 0 || textLines.length === lines.length) return lines;
+  return lines.filter((line) => {
+    const minGap = MIN_PAGE_NUMBER_GAP * line.size;
+    const isOutside =
+      line.bottom + minGap < textLines[0].top || line.top - minGap > getLast(textLines).bottom;
+    return !(isOutside && PAGE_NUMBER_PATTERN.test(line.text));
+  });
+}
+
+/**
+ * Returns a function that gives the lines of pageLines[pageIndex] without running text.
+ * A repeated chapter title stays on the first page of its chapter.
+ */
+export function createRunningTextFilter(pageLines) {
+  const pageCounts = countPagesByKey(pageLines);
+  const minBodyRepeatCount = Math.max(MIN_BODY_REPEAT_COUNT, MIN_BODY_REPEAT_SHARE * pageLines.length);
+
+  function isRepeated(line, pageIndex) {
+    if (!isInMargin(line)) return pageCounts.get(computePositionKey(line, pageIndex)) >= minBodyRepeatCount;
+    const counts = [-1, 0, 1].map(
+      (offset) => pageCounts.get(computePositionKey(line, pageIndex, offset)) ?? 0,
+    );
+    return counts[1] + Math.max(counts[0], counts[2]) >= MIN_MARGIN_REPEAT_COUNT;
+  }
+
+  function opensChapter(line, pageIndex, bodySize) {
+    const earlierLines = pageLines
+      .slice(Math.max(0, pageIndex - TITLE_LOOKBACK_PAGE_COUNT), pageIndex)
+      .flat();
+    const isSameTitle = (other) => other.text === line.text && other.size >= MIN_TITLE_SIZE_RATIO * bodySize;
+    return line.size >= MIN_TITLE_SIZE_RATIO * bodySize && !earlierLines.some(isSameTitle);
+  }
+
+  return (pageIndex, bodySize) => {
+    const lines = pageLines[pageIndex];
+    return removePageNumbers(
+      lines.filter(
+        (line) =>
+          !isRepeated(line, pageIndex) ||
+          !canBeRunningText(line, lines) ||
+          opensChapter(line, pageIndex, bodySize),
+      ),
+    );
+  };
+}

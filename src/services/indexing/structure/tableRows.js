@@ -1,0 +1,210 @@
+// Divides a table into rows. Rules are not in the text layer, so every gap between two levels is a candidate:
+// dynamic programming picks the cuts that fall in wide gaps, split no sentence and leave cells aligned.
+import { isCodeLine } from '../errorCodes/codeSyntax.js';
+import { compareByCenterY, computeQuantile, getCenterY, getLast, splitIntoGroups } from './geometry.js';
+import { continuesSentence, measureExtraGap } from './paragraphs.js';
+import { isCodeColumn } from './tableColumns.js';
+import { SENTENCE_END_PATTERN } from './vocabulary.js';
+
+// Distances are in font sizes.
+const LEVEL_TOLERANCE = 0.3;
+const ALIGNMENT_TOLERANCE = 0.25;
+const MAX_MISALIGNMENT = 1.2;
+const MIN_PADDING = 0.15;
+const MAX_COUNTED_GAP = 0.8;
+const MIN_KEY_GAP = 0.4;
+const MAX_WRAP_GAP = 0.5;
+
+const MAX_ROW_LEVEL_COUNT = 60;
+const MIN_PADDED_SHARE = 0.25;
+const MIN_DRAWN_ROW_COUNT = 2;
+const SCORES = {
+  gap: 1.5,
+  keyGap: 2,
+  drawnRowStart: 3,
+  drawnAcross: -1,
+  newKey: 0.6,
+  unpaddedCut: -1.6,
+  splitKeySentence: -4,
+  splitSentence: -2,
+  misalignedKey: -5,
+  misalignedCell: -1,
+  missingKey: -8,
+  missingLeadingKey: -2,
+  keyAlone: -1,
+};
+
+/** The key column has one cell in every row: the codes if there are any, and otherwise the first full column. */
+function findKeyColumnIndex(columns) {
+  const codeIndex = columns.findIndex((lines) => lines.length > 1 && isCodeColumn(lines));
+  return codeIndex !== -1
+    ? codeIndex
+    : Math.max(
+        0,
+        columns.findIndex((lines) => lines.length > 1),
+      );
+}
+
+function createLevels(columns, size) {
+  const entries = columns
+    .flatMap((lines, columnIndex) => lines.map((line) => ({ line, columnIndex })))
+    .sort((first, second) => compareByCenterY(first.line, second.line));
+  return splitIntoGroups(
+    entries,
+    ({ line }, [first]) => getCenterY(line) - getCenterY(first.line) > LEVEL_TOLERANCE * size,
+  );
+}
+
+function scoreKeyBreak(above, below, style) {
+  const extraGap = measureExtraGap(above, below, style);
+  if (extraGap > MAX_WRAP_GAP) return SCORES.keyGap;
+  if (continuesSentence(above, below)) return SCORES.splitKeySentence;
+  if (extraGap > MIN_KEY_GAP) return SCORES.keyGap;
+  const isNewKey = isCodeLine(below.text) || below.marker !== null || SENTENCE_END_PATTERN.test(above.text);
+  return isNewKey ? SCORES.newKey : SCORES.newKey / 2;
+}
+
+function scoreCellBreak(above, below, style) {
+  const isWrap = measureExtraGap(above, below, style) <= MAX_WRAP_GAP && continuesSentence(above, below);
+  return isWrap ? SCORES.splitSentence : 0;
+}
+
+/**
+ * Where a PDF draws cell after cell, a row starts when the drawing returns to an earlier column and all that
+ * is above has been drawn. Returns a score for each level, or zeros if the table is drawn in another order.
+ */
+function scoreDrawingOrder(levels, style) {
+  const scores = levels.map(() => 0);
+  if (style.isRecognized) return scores;
+  const entries = levels
+    .flatMap((level, levelIndex) =>
+      level.map(({ line, columnIndex }) => ({ order: line.order, columnIndex, levelIndex })),
+    )
+    .sort((first, second) => first.order - second.order);
+  let drawnLevelCount = 0;
+  let isDrawnByCell = false;
+  const rowStarts = [];
+  entries.forEach((entry, index) => {
+    const previous = entries[index - 1];
+    if (previous && entry.columnIndex > previous.columnIndex && entry.levelIndex < previous.levelIndex)
+      isDrawnByCell = true;
+    const returnsLeft = previous && entry.columnIndex < previous.columnIndex;
+    if (returnsLeft && entries.slice(index).every(({ levelIndex }) => levelIndex >= drawnLevelCount)) {
+      rowStarts.push(drawnLevelCount);
+    }
+    drawnLevelCount = Math.max(drawnLevelCount, entry.levelIndex + 1);
+  });
+  if (!isDrawnByCell || rowStarts.length < MIN_DRAWN_ROW_COUNT) return scores;
+  return scores.map((_, index) => (rowStarts.includes(index) ? SCORES.drawnRowStart : SCORES.drawnAcross));
+}
+
+/** Returns, for each level, the score of starting a row there. */
+function scoreCuts(levels, keyIndex, style) {
+  const scores = scoreDrawingOrder(levels, style);
+  const lastEntries = [];
+  levels.forEach((level, levelIndex) => {
+    for (const { line, columnIndex } of level) {
+      const last = lastEntries[columnIndex];
+      if (last && last.levelIndex < levelIndex) {
+        const score = (columnIndex === keyIndex ? scoreKeyBreak : scoreCellBreak)(last.line, line, style);
+        for (let cut = last.levelIndex + 1; cut <= levelIndex; cut += 1) scores[cut] += score;
+      }
+      lastEntries[columnIndex] = { line, levelIndex };
+    }
+  });
+
+  const gaps = levels.map((level, index) =>
+    index === 0 ? 0 : measureExtraGap(getLast(levels[index - 1]).line, level[0].line, style),
+  );
+  const keyCount = levels.filter((level) => level.some(({ columnIndex }) => columnIndex === keyIndex)).length;
+  const paddings = gaps.filter((gap) => gap > MIN_PADDING);
+  const isPadded = paddings.length > 1 && paddings.length >= MIN_PADDED_SHARE * keyCount;
+  const minPadding = isPadded ? Math.min(MIN_PADDING, computeQuantile(paddings, 0.5) / 2) : -Infinity;
+  return scores.map(
+    (score, index) =>
+      score +
+      SCORES.gap * Math.max(-MAX_COUNTED_GAP, Math.min(gaps[index], MAX_COUNTED_GAP)) +
+      (gaps[index] < minPadding ? SCORES.unpaddedCut : 0),
+  );
+}
+
+const measureTopOffset = (cell, row) => cell.top - row.top;
+const measureCenterOffset = (cell, row) => Math.abs(getCenterY(cell) - getCenterY(row));
+
+function computeMisalignment(offset, size) {
+  return Math.min(MAX_MISALIGNMENT, Math.max(0, offset / size - ALIGNMENT_TOLERANCE));
+}
+
+function scoreRow(cells, row, { keyIndex, measureKeyOffset, size }) {
+  if (!cells[keyIndex]) return row.isFirst ? SCORES.missingLeadingKey : SCORES.missingKey;
+  let score = SCORES.misalignedKey * computeMisalignment(measureKeyOffset(cells[keyIndex], row), size);
+  let otherCellCount = 0;
+  cells.forEach((cell, columnIndex) => {
+    if (columnIndex === keyIndex) return;
+    otherCellCount += 1;
+    const offset = Math.min(measureTopOffset(cell, row), measureCenterOffset(cell, row));
+    score += SCORES.misalignedCell * computeMisalignment(offset, size);
+  });
+  return otherCellCount === 0 ? SCORES.keyAlone : score;
+}
+
+/** Returns the best division of `levels`, as { score, starts }. */
+function chooseRowStarts(levels, cutScores, rowOptions) {
+  const best = [{ score: 0, start: 0 }];
+  for (let start = 0; start < levels.length; start += 1) {
+    const cells = [];
+    const row = { top: levels[start][0].line.top, bottom: -Infinity, isFirst: start === 0 };
+    const startScore = best[start].score + (start === 0 ? 0 : cutScores[start]);
+    for (let end = start + 1; end <= Math.min(levels.length, start + MAX_ROW_LEVEL_COUNT); end += 1) {
+      for (const { line, columnIndex } of levels[end - 1]) {
+        cells[columnIndex] ??= { top: line.top, bottom: line.bottom };
+        cells[columnIndex].bottom = line.bottom;
+        row.bottom = Math.max(row.bottom, line.bottom);
+      }
+      const score = startScore + scoreRow(cells, row, rowOptions);
+      if (!best[end] || score > best[end].score) best[end] = { score, start };
+    }
+  }
+  const starts = [];
+  for (let end = levels.length; end > 0; end = best[end].start) starts.unshift(best[end].start);
+  return { score: getLast(best).score, starts };
+}
+
+/** A table aligns all its keys in one way, so both ways are tried and the better one is kept. */
+function findRowStarts(levels, keyIndex, style) {
+  const cutScores = scoreCuts(levels, keyIndex, style);
+  const [topAligned, centered] = [measureTopOffset, measureCenterOffset].map((measureKeyOffset) =>
+    chooseRowStarts(levels, cutScores, { keyIndex, measureKeyOffset, size: style.bodySize }),
+  );
+  return centered.score > topAligned.score ? centered.starts : topAligned.starts;
+}
+
+/** Gives a cell whose sentence runs on into the next rows to all of those rows: it is merged across them. */
+function shareMergedCells(rows, keyIndex, style) {
+  for (let columnIndex = keyIndex + 1; columnIndex < rows[0].length; columnIndex += 1) {
+    const spans = splitIntoGroups(rows, (row, span) => {
+      const [above, below] = [getLast(getLast(span)[columnIndex]), row[columnIndex][0]];
+      if (!above || !below) return true;
+      return measureExtraGap(above, below, style) > MIN_PADDING || !continuesSentence(above, below);
+    });
+    for (const span of spans) {
+      const lines = span.flatMap((row) => row[columnIndex]);
+      for (const row of span) row[columnIndex] = lines;
+    }
+  }
+}
+
+/** Returns the rows of a table, each as one array of lines for every column. */
+export function splitIntoRows(columns, style) {
+  const keyIndex = findKeyColumnIndex(columns);
+  const levels = createLevels(columns, style.bodySize);
+  const starts = findRowStarts(levels, keyIndex, style);
+  const rows = starts.map((start, rowIndex) => {
+    const cells = columns.map(() => []);
+    for (const { line, columnIndex } of levels.slice(start, starts[rowIndex + 1]).flat())
+      cells[columnIndex].push(line);
+    return cells;
+  });
+  shareMergedCells(rows, keyIndex, style);
+  return rows;
+}
