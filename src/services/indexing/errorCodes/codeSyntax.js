@@ -104,3 +104,30 @@ const LEADING_CODE_PATTERN = new RegExp(
 export function startsWithCode(text) {
   return LEADING_CODE_PATTERN.test(text);
 }
+
+const HOMOGLYPH_DIGITS = { O: '0', I: '1', L: '1', Z: '2', S: '5', G: '6', B: '8' };
+const HOMOGLYPH_PATTERN = /[OILZSGB]/g;
+
+export function replaceHomoglyphs(text) {
+  return text.toUpperCase().replace(HOMOGLYPH_PATTERN, (letter) => HOMOGLYPH_DIGITS[letter]);
+}
+
+/** Returns one key for codes that look alike on a seven-segment display: "SE" and "5E", "EO1" and "E01". */
+export function computeHomoglyphKey(code) {
+  return normalizeCode(replaceHomoglyphs(normalizeCode(code)));
+}
+
+const ERROR_PREFIX_PATTERN = /^(?:E|F|ERR?)\d/;
+// Quantities, ordinals, and names that have a code's shape: refrigerants, batteries, standards and ports.
+const NON_CODE_KEY_PATTERN =
+  /^(?:\d+(?:[AGHKLMSVWX]|[CKM]M|[CDM]L|[KM][GW]|[KMG]?HZ|[GMT]B|DB|LBS?|OZ|IN|FT|MIN|SEC|HRS?|RPM|BAR|PSI|KWH|[AP]M|ST|ND|RD|TH|D|M[23])|\d{2,}[CFP]|(?:CO|MP|USB|HDMI|IPX?|CR|LR|EN|ISO|IEC|DIN|NO|NR|FIG|ABB|TEL|PH|WPA|PM)\d.*|H2O|R(?:22|32|290|134A|410A|600A?))$/;
+
+/** Tells whether a code starts as only error codes do: E5, F21, Err 3. */
+export function hasErrorPrefix(code) {
+  return ERROR_PREFIX_PATTERN.test(normalizeCode(code));
+}
+
+/** Tells whether text with a code's shape is more likely something else, such as 230V, 40C or R600a. */
+export function isLikelyNonCode(code) {
+  return NON_CODE_KEY_PATTERN.test(normalizeCode(code));
+}

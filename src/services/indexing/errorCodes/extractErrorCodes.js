@@ -1,0 +1,144 @@
+import { getLast, uniteBoxes } from '../structure/geometry.js';
+import { CODE_TOPIC_PATTERN, FAULT_TOPIC_PATTERN } from './codeContext.js';
+import { classifyCode, computeHomoglyphKey, hasErrorPrefix, normalizeCode } from './codeSyntax.js';
+import { separateMeaning } from './passageBlocks.js';
+import { readProseEntries } from './proseEntries.js';
+import { readTableEntries } from './tableEntries.js';
+
+const MAX_INTRODUCTION_LENGTH = 240;
+const MAX_TABLE_INTERRUPTION = 2;
+const MAX_MERGED_ENTRY_COUNT = 4;
+const MAX_LISTED_RANGE_SIZE = 10;
+
+/** Returns all blocks in one list, each with its page and with what the headings above it are about. */
+function listBlocksInContext(pages) {
+  let headings = [];
+  let hasCodeIntroduction = false;
+  let topic = { isInCodeSection: false, isInFaultSection: false };
+  return pages
+    .filter((page) => !page.isNavigationPage)
+    .flatMap(({ pageNumber, language, isRecognized, blocks }) =>
+      blocks.map((block) => {
+        const isIntroduction =
+          block.type === 'paragraph' &&
+          block.text.length <= MAX_INTRODUCTION_LENGTH &&
+          CODE_TOPIC_PATTERN.test(block.text) &&
+          FAULT_TOPIC_PATTERN.test(block.text.replace(/codes?/gi, ''));
+        if (block.type === 'heading')
+          headings = [...headings.filter(({ level }) => level < block.level), block];
+        if (block.type === 'heading' || isIntroduction) {
+          hasCodeIntroduction = isIntroduction;
+          const isInCodeSection =
+            hasCodeIntroduction || headings.some(({ text }) => CODE_TOPIC_PATTERN.test(text));
+          topic = {
+            isInCodeSection,
+            isInFaultSection: isInCodeSection || headings.some(({ text }) => FAULT_TOPIC_PATTERN.test(text)),
+          };
+        }
+        return { ...block, pageNumber, language, isRecognized, ...topic };
+      }),
+    );
+}
+
+function listTables(blocks) {
+  const tables = [];
+  let interruptionCount = Infinity;
+  for (const block of blocks) {
+    if (block.type !== 'tableRow') {
+      interruptionCount += block.type === 'heading' ? Infinity : 1;
+      continue;
+    }
+    const previous =
+      tables.length > 0 && interruptionCount <= MAX_TABLE_INTERRUPTION && getLast(getLast(tables));
+    const isSameTable =
+      previous &&
+      previous.cells.length === block.cells.length &&
+      String(previous.columnHeaders) === String(block.columnHeaders);
+    if (isSameTable) getLast(tables).push(block);
+    else tables.push([block]);
+    interruptionCount = 0;
+  }
+  return tables;
+}
+
+function createCitations(sourceBlocks) {
+  const pageNumbers = [...new Set(sourceBlocks.map((block) => block.pageNumber))];
+  return pageNumbers.map((pageNumber) => ({
+    pageNumber,
+    box: uniteBoxes(
+      sourceBlocks.filter((block) => block.pageNumber === pageNumber).map((block) => block.box),
+    ),
+  }));
+}
+
+/** The first definition leads. Later ones add to it if they are rows of its table, or it lacks a remedy. */
+function selectEntries(entries) {
+  const definitions = entries.filter((entry) => entry.source === 'definition');
+  if (definitions.length === 0) {
+    return [entries.find((entry) => entry.sourceBlocks[0].isInFaultSection) ?? entries[0]];
+  }
+  // A row for one code says more than a row for a whole range.
+  const specificDefinitions = definitions.filter((entry) => entry.codes.length <= MAX_LISTED_RANGE_SIZE);
+  const [first, ...others] = specificDefinitions.length > 0 ? specificDefinitions : definitions;
+  const hasRemedy = separateMeaning(first.blocks).blocks.length > 0;
+  const additions = others.filter(
+    (entry) => !hasRemedy || entry.sourceBlocks[0].pageNumber === first.sourceBlocks[0].pageNumber,
+  );
+  return [first, ...additions].slice(0, MAX_MERGED_ENTRY_COUNT);
+}
+
+function isListed({ source, codes, code, sourceBlocks }) {
+  if (source === 'mention') {
+    return (
+      classifyCode(code) === 'mixed' &&
+      (hasErrorPrefix(code)
+        ? sourceBlocks[0].isInFaultSection || FAULT_TOPIC_PATTERN.test(sourceBlocks[0].text)
+        : false)
+    );
+  }
+  return codes.length <= MAX_LISTED_RANGE_SIZE || code === codes[0] || code === getLast(codes);
+}
+
+function createErrorCode(entries) {
+  const selectedEntries = selectEntries(entries);
+  const [{ code, source, sourceBlocks }] = selectedEntries;
+  const allBlocks = selectedEntries.flatMap((entry) => entry.blocks);
+  const uniqueBlocks = allBlocks.filter(
+    (block, index) =>
+      allBlocks.findIndex(({ text }) => text === block.text) === index &&
+      normalizeCode(block.text) !== normalizeCode(code),
+  );
+  return {
+    code,
+    codeKey: normalizeCode(code),
+    homoglyphKey: computeHomoglyphKey(code),
+    source,
+    isListed: isListed(selectedEntries[0]),
+    language: sourceBlocks[0].language,
+    ...(source === 'definition' ? separateMeaning(uniqueBlocks) : { meaning: null, blocks: uniqueBlocks }),
+    citations: createCitations(selectedEntries.flatMap((entry) => entry.sourceBlocks)),
+  };
+}
+
+/**
+ * Returns one record for each code and language of a manual, in the manual's order. `source` is 'definition'
+ * for a row, heading or line of its own, and 'mention' for a sentence that only says that it is displayed.
+ */
+export function extractErrorCodes(structuredPages) {
+  const blocks = listBlocksInContext(structuredPages);
+  const blockIndexes = new Map(blocks.map((block, index) => [block, index]));
+  const tableEntries = listTables(blocks).flatMap(readTableEntries);
+  const entries = [...tableEntries, ...readProseEntries(blocks, tableEntries)].sort(
+    (first, second) => blockIndexes.get(first.sourceBlocks[0]) - blockIndexes.get(second.sourceBlocks[0]),
+  );
+
+  const entriesByKey = new Map();
+  for (const entry of entries) {
+    for (const code of entry.codes) {
+      const key = `${entry.sourceBlocks[0].language}|${normalizeCode(code)}`;
+      if (!entriesByKey.has(key)) entriesByKey.set(key, []);
+      entriesByKey.get(key).push({ ...entry, code });
+    }
+  }
+  return [...entriesByKey.values()].map(createErrorCode);
+}

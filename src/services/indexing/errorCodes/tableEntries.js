@@ -1,0 +1,206 @@
+// Reads the codes of a table. A table is a run of tableRow blocks, perhaps over several pages.
+import { computeShare } from '../structure/geometry.js';
+import {
+  CAUSE_HEADER_PATTERN,
+  CODE_HEADER_PATTERN,
+  FAULT_HEADER_PATTERN,
+  REMEDY_HEADER_PATTERN,
+  WORD_PATTERN,
+} from '../structure/vocabulary.js';
+import {
+  CODE_TOPIC_PATTERN,
+  DISPLAY_CUE_PATTERN,
+  FAULT_SYMPTOM_PATTERN,
+  FAULT_TOPIC_PATTERN,
+} from './codeContext.js';
+import { findCodesInText, splitLeadingCodes } from './codesInText.js';
+import {
+  classifyCode,
+  hasErrorPrefix,
+  isLikelyNonCode,
+  parseCodeLabel,
+  replaceHomoglyphs,
+} from './codeSyntax.js';
+import { convertCell } from './passageBlocks.js';
+
+const MIN_CODE_SHARE = 0.5;
+const MIN_SYMPTOM_SHARE = 0.5;
+const MAX_SYMPTOM_CELL_LENGTH = 220;
+const MISREAD_CODE_PATTERN = /^([EF][-:.]?)([\dOoIlSZB]{1,3})$/;
+const ORDINAL_HEADER_PATTERN = /^(?:no|nr|n°|#|item|pos)\.?$/i;
+
+function isDistinctCode(code) {
+  const kind = classifyCode(code);
+  return kind === 'letters' || (kind === 'mixed' && !isLikelyNonCode(code));
+}
+
+function parseCodeCell(text) {
+  const codes = parseCodeLabel(text);
+  // The lines of a narrow cell are joined with spaces, which also separate its codes.
+  const wordCodes = codes.length > 0 ? codes : parseCodeLabel(text.replaceAll(' ', ','));
+  const isList =
+    wordCodes.every(isDistinctCode) && wordCodes.every((code) => code.length <= 3 || /\d/.test(code));
+  return codes.length > 0 || isList ? wordCodes : [];
+}
+
+function describeColumn(rows, columnIndex) {
+  const header = rows.find((row) => row.columnHeaders)?.columnHeaders[columnIndex] ?? '';
+  const labels = rows
+    .map((row) => row.cells[columnIndex])
+    .filter(Boolean)
+    .map(parseCodeCell);
+  const isShareOf = (predicate) => computeShare(labels, (codes) => codes.some(predicate)) >= MIN_CODE_SHARE;
+  const isExplanation = CAUSE_HEADER_PATTERN.test(header) || REMEDY_HEADER_PATTERN.test(header);
+  return {
+    columnIndex,
+    header,
+    hasCodeHeader: CODE_HEADER_PATTERN.test(header) && !isExplanation,
+    hasCodes: isShareOf(isDistinctCode),
+    hasNumbers: isShareOf((code) => classifyCode(code) === 'number'),
+    hasErrorPrefixes: isShareOf(hasErrorPrefix),
+  };
+}
+
+function isFaultTable(rows, columns) {
+  return (
+    rows[0].isInFaultSection ||
+    columns.some(
+      ({ header }) =>
+        FAULT_TOPIC_PATTERN.test(header) ||
+        FAULT_HEADER_PATTERN.test(header) ||
+        REMEDY_HEADER_PATTERN.test(header),
+    )
+  );
+}
+
+/** Returns the column that holds nothing but codes, or undefined. */
+function findCodeColumn(rows, columns) {
+  const hasSymptoms = computeShare(rows, (row) => FAULT_SYMPTOM_PATTERN.test(row.text)) >= MIN_SYMPTOM_SHARE;
+  if (!isFaultTable(rows, columns)) {
+    return columns.find(
+      (column) =>
+        column.hasCodes &&
+        (column.hasCodeHeader || column.hasErrorPrefixes || rows.length > 2) &&
+        hasSymptoms,
+    );
+  }
+  const isNumberColumn = ({ hasNumbers, header, columnIndex }) =>
+    hasNumbers &&
+    (FAULT_TOPIC_PATTERN.test(header) ||
+      (columnIndex === 0 &&
+        rows[0].isInCodeSection &&
+        !ORDINAL_HEADER_PATTERN.test(header) &&
+        rows[0].cells[0] !== '1'));
+  return (
+    columns.find((column) => column.hasCodeHeader && column.hasCodes) ??
+    columns.find(
+      (column) => column.hasCodes && (column.hasErrorPrefixes || column.columnIndex === 0 || hasSymptoms),
+    ) ??
+    columns.find(isNumberColumn) ??
+    columns.find((column) => column.hasCodeHeader && CODE_TOPIC_PATTERN.test(column.header))
+  );
+}
+
+/** OCR reads "E5" as "ES". Among codes of one pattern the digits can be restored. */
+function repairMisreadCode(code, row, column) {
+  const match = row.isRecognized && column.hasErrorPrefixes && MISREAD_CODE_PATTERN.exec(code);
+  return match ? match[1] + replaceHomoglyphs(match[2]) : code;
+}
+
+function readCodeCell(row, column) {
+  const codes = parseCodeCell(row.cells[column.columnIndex]).map((code) =>
+    repairMisreadCode(code, row, column),
+  );
+  const isAccepted = (code) => {
+    const kind = classifyCode(code);
+    if (kind === 'number') return column.hasNumbers || column.hasCodeHeader;
+    return kind !== 'word' || column.hasCodes || column.hasCodeHeader;
+  };
+  return codes.length > 0 && codes.every(isAccepted)
+    ? { codes, columnIndex: column.columnIndex, explanation: '' }
+    : null;
+}
+
+/** Reads a cell that holds a code among other words: "dE Door open", or "E:18 is lit". */
+function readSymptomCell(row, columnIndex, isAboutFaults) {
+  const text = row.cells[columnIndex];
+  if (text.length > MAX_SYMPTOM_CELL_LENGTH) return null;
+  const lead = splitLeadingCodes(text);
+  const namedCodes = findCodesInText(text);
+  if (lead && (isAboutFaults || (lead.codes.every(hasErrorPrefix) && FAULT_SYMPTOM_PATTERN.test(row.text)))) {
+    return {
+      ...lead,
+      codes: [...new Set([...lead.codes, ...namedCodes.filter(hasErrorPrefix)])],
+      columnIndex,
+    };
+  }
+  const codes = namedCodes.filter(
+    (code) => (isAboutFaults && hasErrorPrefix(code)) || DISPLAY_CUE_PATTERN.test(text),
+  );
+  return codes.length > 0 && (isAboutFaults || codes.some(hasErrorPrefix))
+    ? { codes, columnIndex, explanation: text }
+    : null;
+}
+
+function readLabel(row, codeColumn, isAboutFaults) {
+  const label = codeColumn && readCodeCell(row, codeColumn);
+  if (label) return label;
+  const columnIndexes = new Set([
+    codeColumn?.columnIndex ?? 0,
+    0,
+    ...(row.cells.length > 2 && !codeColumn ? [1] : []),
+  ]);
+  return [...columnIndexes]
+    .map((index) => readSymptomCell(row, index, isAboutFaults || Boolean(codeColumn)))
+    .find(Boolean);
+}
+
+function readExplanationCells(row, label) {
+  return row.cells.map((text, index) => (index === label.columnIndex ? label.explanation : text));
+}
+
+/** An empty last cell below a full one is a remedy that both rows share. */
+function inheritRemedy(cells, previousCells, columns) {
+  const lastIndex = cells.length - 1;
+  const isShared =
+    cells.length > 2 && cells[lastIndex] === '' && REMEDY_HEADER_PATTERN.test(columns[lastIndex].header);
+  return isShared && previousCells ? [...cells.slice(0, lastIndex), previousCells[lastIndex]] : cells;
+}
+
+function convertCells(cells) {
+  return cells.filter((text) => WORD_PATTERN.test(text)).flatMap(convertCell);
+}
+
+/** Returns { codes, source, blocks, sourceBlocks } for each row of `rows` that explains a code. */
+export function readTableEntries(rows) {
+  const columns = rows[0].cells.map((_, columnIndex) => describeColumn(rows, columnIndex));
+  const codeColumn = findCodeColumn(rows, columns);
+  const isAboutFaults = isFaultTable(rows, columns);
+  const entries = [];
+  let openEntry = null;
+  let previousCells = null;
+  for (const row of rows) {
+    const label = readLabel(row, codeColumn, isAboutFaults);
+    if (label) {
+      previousCells = inheritRemedy(readExplanationCells(row, label), previousCells, columns);
+      openEntry = {
+        codes: label.codes,
+        source: 'definition',
+        blocks: convertCells(previousCells),
+        sourceBlocks: [row],
+      };
+      entries.push(openEntry);
+    } else if (
+      openEntry &&
+      row.cells[0] === '' &&
+      row.cells[codeColumn?.columnIndex ?? 0] === '' &&
+      row.pageNumber > openEntry.sourceBlocks[0].pageNumber
+    ) {
+      openEntry.blocks.push(...convertCells(row.cells));
+      openEntry.sourceBlocks.push(row);
+    } else {
+      openEntry = null;
+    }
+  }
+  return entries.filter((entry) => entry.blocks.length > 0);
+}
