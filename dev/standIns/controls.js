@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 export const CONTROL_OPTIONS = {
   network: ['online', 'offline'],
   cameraPermission: ['granted', 'undetermined', 'denied'],
+  cameraSubject: ['manual', 'label'],
   notificationPermission: ['undetermined', 'granted', 'denied'],
   drive: ['available', 'unavailable'],
   billing: ['grant', 'refuse', 'cancel', 'pending', 'delay', 'unavailable'],

@@ -1,3 +1,4 @@
+import { createFakeAppLinks } from './appLinks.js';
 import { createFakeBilling } from './billing.js';
 import { createSettableClock } from './clock.js';
 import { createFakeConnectivity } from './connectivity.js';
@@ -9,6 +10,7 @@ import { createFakeTranslator } from './translator.js';
 export function createStandIns(controls, keyValueStore) {
   return {
     keyValueStore,
+    appLinks: createFakeAppLinks(),
     clock: createSettableClock(controls),
     connectivity: createFakeConnectivity(controls),
     notifier: createMemoryNotifier(controls),

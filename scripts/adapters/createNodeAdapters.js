@@ -4,6 +4,7 @@ import { createStandIns } from '../../dev/standIns/createStandIns.js';
 import { createMemoryKeyValueStore } from '../../dev/standIns/keyValueStore.js';
 import { createNodeFileStore } from './fileStore.js';
 import { createNodeSqlite } from './sqlite.js';
+import { createMessageTranslator } from './translateMessage.js';
 
 /** Returns the adapters that openLibrary needs, over `rootDirectory`. Callers add PDF, OCR and backup adapters. */
 export function createNodeAdapters(rootDirectory, controls = createControls()) {
@@ -13,5 +14,6 @@ export function createNodeAdapters(rootDirectory, controls = createControls()) {
     fileStore: createNodeFileStore(rootDirectory),
     idGenerator: { createId: randomUUID },
     deviceLocale: { getLanguageCode: () => 'en' },
+    translateMessage: createMessageTranslator(),
   };
 }

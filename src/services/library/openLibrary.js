@@ -1,6 +1,7 @@
 import { openDatabase } from '../../database/openDatabase.js';
 import { startChangeTracking } from '../backup/backupStatus.js';
 import { applyRestoredSettings } from '../backup/restoredSettings.js';
+import { startPurchaseObserver } from '../extras/purchases.js';
 import { createManualQueue } from '../manuals/manualQueue.js';
 import { startNotificationSync } from '../reminders/notificationSync.js';
 import { loadActiveLibraryId } from './activeLibrary.js';
@@ -12,10 +13,12 @@ import { DATABASE_FILE_NAME, resolveLibraryPath } from './paths.js';
 function startBackgroundTasks(context) {
   // A failed clean-up only leaves unused files, and the next start repeats it.
   const cleanUp = removeOrphanedFiles(context).catch(() => {});
-  const stopNotificationSync = startNotificationSync(context);
-  const stopChangeTracking = startChangeTracking(context);
+  const stopFunctions = [startNotificationSync, startChangeTracking, startPurchaseObserver].map((startTask) =>
+    startTask(context),
+  );
   context.manualQueue.start();
-  return () => Promise.all([cleanUp, stopNotificationSync(), stopChangeTracking(), context.manualQueue.stop()]);
+  return () =>
+    Promise.all([cleanUp, context.manualQueue.stop(), ...stopFunctions.map((stopTask) => stopTask())]);
 }
 
 /**
@@ -25,7 +28,13 @@ function startBackgroundTasks(context) {
 export async function openLibrary(adapters) {
   const libraryId = await loadActiveLibraryId(adapters);
   const database = await openDatabase(adapters.sqlite, resolveLibraryPath({ libraryId }, DATABASE_FILE_NAME));
-  const context = { ...adapters, libraryId, database, changes: createChangeFeed(), createdFilePaths: new Set() };
+  const context = {
+    ...adapters,
+    libraryId,
+    database,
+    changes: createChangeFeed(),
+    createdFilePaths: new Set(),
+  };
   try {
     await applyRestoredSettings(context);
     await removeInactiveDirectories(context);
@@ -38,7 +47,15 @@ export async function openLibrary(adapters) {
   return context;
 }
 
-export async function closeLibrary(context) {
+const closingPromises = new WeakMap();
+
+async function stopAndClose(context) {
   await context.stopBackgroundTasks();
   await context.database.close();
+}
+
+/** Stops the background tasks and closes the database. A second call returns the first one's promise. */
+export function closeLibrary(context) {
+  if (!closingPromises.has(context)) closingPromises.set(context, stopAndClose(context));
+  return closingPromises.get(context);
 }

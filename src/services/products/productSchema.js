@@ -36,7 +36,10 @@ export const productSchema = z.object({
     .string()
     .nullish()
     .transform((date) => date || null)
-    .refine((date) => date === null || (ISO_DATE_PATTERN.test(date) && isValid(parseISO(date))), 'dateInvalid'),
+    .refine(
+      (date) => date === null || (ISO_DATE_PATTERN.test(date) && isValid(parseISO(date))),
+      'dateInvalid',
+    ),
   warrantyMonths: z
     .union([z.string(), z.number()])
     .nullish()

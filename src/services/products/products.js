@@ -8,6 +8,7 @@ import {
   updateProductRow,
 } from '../../database/products.js';
 import { selectProductFiles } from '../../database/referencedFiles.js';
+import { truncateWriteAheadLog } from '../../database/writeAheadLog.js';
 import { getTimestamp } from '../dates.js';
 import { AppError } from '../errors.js';
 import { foldText } from '../foldText.js';
@@ -99,4 +100,5 @@ export async function deleteProduct(context, productId) {
   for (const manualId of manualIds) {
     await context.fileStore.deleteDirectory(getManualCacheDirectory(context, manualId));
   }
+  await truncateWriteAheadLog(context.database);
 }

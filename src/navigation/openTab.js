@@ -1,0 +1,4 @@
+/** Shows a tab from any screen, and closes the screens above the tabs. */
+export function openTab(navigation, tabName, params) {
+  navigation.navigate('Tabs', { screen: tabName, params }, { pop: true });
+}

@@ -1,0 +1,64 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '../../components/common/DateField.js';
+import { FIELD_IN_ROW, FieldRow } from '../../components/common/Field.js';
+import { FormTextField } from '../../components/common/TextField.js';
+import { useToday } from '../../context/ServiceContext.js';
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_WARRANTY_MONTHS,
+} from '../../services/products/productSchema.js';
+import { ManualSourceField } from './ManualSourceField.js';
+import { RoomField } from './RoomField.js';
+
+const LIMITS = {
+  maxLength: MAX_NAME_LENGTH,
+  maxNotesLength: MAX_NOTES_LENGTH,
+  maxMonths: MAX_WARRANTY_MONTHS,
+};
+const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false };
+
+export function ProductFields({ control }) {
+  const { t } = useTranslation('products');
+  const today = useToday();
+  const { field: purchaseDate } = useController({ control, name: 'purchaseDate' });
+  const warrantyMonths = useWatch({ control, name: 'warrantyMonths' });
+  const translateError = (messageKey) => t(`validation.${messageKey}`, LIMITS);
+  const getFieldProps = (name) => ({ control, name, label: t(`fields.${name}`), translateError });
+
+  return (
+    <>
+      <FormTextField {...getFieldProps('name')} placeholder={t('fields.namePlaceholder')} />
+      <FieldRow>
+        <FormTextField
+          {...getFieldProps('brand')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          style={FIELD_IN_ROW}
+        />
+        <FormTextField {...getFieldProps('model')} {...CODE_INPUT_PROPS} style={FIELD_IN_ROW} />
+      </FieldRow>
+      <RoomField control={control} translateError={translateError} />
+      <FieldRow>
+        <DateField
+          label={t('fields.purchaseDate')}
+          value={purchaseDate.value}
+          maximumDate={today}
+          hint={warrantyMonths !== '' && !purchaseDate.value && t('fields.purchaseDateHint')}
+          onChange={purchaseDate.onChange}
+          style={FIELD_IN_ROW}
+        />
+        <FormTextField
+          {...getFieldProps('warrantyMonths')}
+          inputMode="numeric"
+          suffix={t('fields.months')}
+          style={FIELD_IN_ROW}
+        />
+      </FieldRow>
+      <ManualSourceField control={control} />
+      <FormTextField {...getFieldProps('serial')} {...CODE_INPUT_PROPS} />
+      <FormTextField {...getFieldProps('notes')} multiline />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button.js';
+import { showErrorToast, showSuccessToast } from '../../components/common/feedback.js';
+import { ListRow } from '../../components/common/ListRow.js';
+import { Screen } from '../../components/common/Screen.js';
+import { StackHeader } from '../../components/common/ScreenHeader.js';
+import { usePalette } from '../../context/PaletteContext.js';
+import { useServiceContext } from '../../context/ServiceContext.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { importManualFile } from '../../services/manuals/importManualFile.js';
+import { addManualFromLink } from '../../services/manuals/linkManual.js';
+import { addProduct, updateProduct } from '../../services/products/products.js';
+import { RADII, SPACING } from '../../styles/tokens.js';
+import { ProductFields } from './ProductFields.js';
+import { createFormValues, productFormSchema } from './productFormValues.js';
+
+async function addChosenManual(context, productId, { source, file, link }) {
+  if (source === 'file') await importManualFile(context, { productId, file });
+  if (source === 'link') await addManualFromLink(context, { productId, link });
+}
+
+/** Edits `product`, or a new product if it has no id. `onSavedForNext` asks for an empty form. */
+export function ProductForm({ product, scannedLabel, onSavedForNext }) {
+  const { t } = useTranslation('products');
+  const palette = usePalette();
+  const context = useServiceContext();
+  const navigation = useNavigation();
+  const isNew = !product.id;
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(productFormSchema),
+    defaultValues: createFormValues(product),
+  });
+  const { discardSheet, allowLeave } = useDiscardGuard(formState.isDirty);
+
+  useEffect(() => {
+    for (const [name, value] of Object.entries(scannedLabel ?? {})) {
+      if (value) setValue(name, value, { shouldDirty: true });
+    }
+  }, [scannedLabel, setValue]);
+
+  async function saveProduct({ manual, ...input }, addsAnother) {
+    const saved = await (isNew ? addProduct(context, input) : updateProduct(context, product.id, input));
+    // The product is saved either way; its page offers to add the manual again.
+    await addChosenManual(context, saved.id, manual).then(
+      () => showSuccessToast(t('form.saved', { name: saved.name })),
+      showErrorToast,
+    );
+    allowLeave();
+    if (addsAnother) onSavedForNext(saved);
+    else if (isNew) navigation.replace('ProductDetail', { productId: saved.id });
+    else navigation.goBack();
+    if (manual.source === 'photos') navigation.navigate('PageCapture', { productId: saved.id });
+  }
+
+  const saving = useAction((addsAnother) => handleSubmit((values) => saveProduct(values, addsAnother))());
+
+  return (
+    <Screen
+      header={<StackHeader title={t(isNew ? 'addProduct' : 'form.editTitle')} hasCloseIcon />}
+      footer={<Button label={t('form.save')} isBusy={saving.isRunning} onPress={() => saving.run(false)} />}
+    >
+      <View style={[styles.scanRow, { backgroundColor: palette.accentTint }]}>
+        <ListRow
+          icon="line-scan"
+          tone="surface"
+          title={t('form.scanLabel')}
+          subtitle={t('form.scanLabelHint')}
+          onPress={() => navigation.navigate('LabelScan')}
+        />
+      </View>
+      <ProductFields control={control} />
+      {isNew && (
+        <Button
+          label={t('form.saveAndAddAnother')}
+          icon="plus"
+          variant="secondary"
+          onPress={() => saving.run(true)}
+        />
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanRow: { paddingHorizontal: SPACING.gap, borderRadius: RADII.button },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LibraryImage } from '../../components/cards/LibraryImage.js';
+import { ActionSheet } from '../../components/common/ActionSheet.js';
+import { RowCard } from '../../components/common/Card.js';
+import { showSuccessToast } from '../../components/common/feedback.js';
+import { getTileShape, IconTile } from '../../components/common/IconTile.js';
+import { ListRow } from '../../components/common/ListRow.js';
+import { SectionHeader } from '../../components/common/SectionHeader.js';
+import { useServiceContext } from '../../context/ServiceContext.js';
+import { useServiceQuery } from '../../hooks/useServiceQuery.js';
+import { formatDate } from '../../locales/formatters.js';
+import { addReceipt, listReceipts } from '../../services/products/receipts.js';
+import { SIZES } from '../../styles/tokens.js';
+import { createImageActions } from './imageActions.js';
+import { pickAnyFile } from './manualSources.js';
+
+function ReceiptRow({ receipt }) {
+  const { t } = useTranslation('products');
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={
+        receipt.fileType === 'image' ? (
+          <LibraryImage path={receipt.filePath} style={getTileShape(SIZES.tile)} />
+        ) : (
+          <IconTile icon="file-pdf-box" />
+        )
+      }
+      title={t(`receipts.types.${receipt.fileType}`)}
+      subtitle={t('receipts.added', { date: formatDate(receipt.createdAt) })}
+      onPress={() => navigation.navigate('Receipt', { receipt })}
+    />
+  );
+}
+
+export function ReceiptsSection({ productId }) {
+  const { t } = useTranslation('products');
+  const context = useServiceContext();
+  const { data: receipts = [] } = useServiceQuery(listReceipts, [productId], { topics: ['products'] });
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  async function saveReceipt(file) {
+    await addReceipt(context, { productId, file });
+    showSuccessToast(t('receipts.saved'));
+  }
+
+  async function importReceipt() {
+    const file = await pickAnyFile(context);
+    if (file) await saveReceipt(file);
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('receipts.title')}
+        addLabel={t('receipts.add')}
+        onAdd={() => setIsSheetVisible(true)}
+      />
+      <RowCard>
+        {receipts.length === 0 && (
+          <ListRow
+            icon="receipt-text-outline"
+            title={t('receipts.emptyTitle')}
+            subtitle={t('receipts.emptyMessage')}
+          />
+        )}
+        {receipts.map((receipt) => (
+          <ReceiptRow key={receipt.id} receipt={receipt} />
+        ))}
+      </RowCard>
+      <ActionSheet
+        isVisible={isSheetVisible}
+        title={t('receipts.addTitle')}
+        actions={[
+          ...createImageActions(context, saveReceipt),
+          { icon: 'file-pdf-box', label: t('sources.file'), onPress: importReceipt },
+        ]}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

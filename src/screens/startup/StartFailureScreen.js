@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button.js';
+import { Screen } from '../../components/common/Screen.js';
+import { StateView } from '../../components/common/StateView.js';
+import { describeError } from '../../locales/formatters.js';
+
+export function StartFailureScreen({ error, onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StateView
+        icon="database-alert-outline"
+        tone="error"
+        title={t('startFailure.title')}
+        message={`${t('startFailure.reassurance')} ${describeError(error)}`}
+      >
+        <Button label={t('actions.retry')} icon="refresh" onPress={onRetry} />
+      </StateView>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { updateProductRow } from '../../database/products.js';
+import { getTimestamp } from '../dates.js';
+import { deleteLibraryFiles } from '../library/libraryFiles.js';
+import { storeImage } from '../manuals/images.js';
+import { requireProduct } from './products.js';
+
+const PHOTO_DIMENSION = 1200;
+
+async function replacePhotoPath(context, productId, photoPath) {
+  const previousPath = await context.database.runTransaction(async (transaction) => {
+    const product = await requireProduct(transaction, productId);
+    await updateProductRow(transaction, productId, { photoPath, updatedAt: getTimestamp(context) });
+    return product.photoPath;
+  });
+  context.changes.publishChange('products');
+  if (previousPath) await deleteLibraryFiles(context, [previousPath]);
+}
+
+export async function setProductPhoto(context, productId, uri) {
+  await replacePhotoPath(
+    context,
+    productId,
+    await storeImage(context, uri, { maxDimension: PHOTO_DIMENSION }),
+  );
+}
+
+export function removeProductPhoto(context, productId) {
+  return replacePhotoPath(context, productId, null);
+}
