@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { showErrorToast } from '../../components/common/feedback.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
+import { openTab } from '../../navigation/openTab.js';
 import { refreshNotifications } from '../../services/reminders/notificationPermission.js';
 import { applyNotificationResponse } from '../../services/reminders/notificationResponse.js';
 import { showChangeToast } from './changeToast.js';
@@ -11,7 +12,7 @@ import { PermissionSheet } from './PermissionSheet.js';
 async function handleResponse(context, navigation, response) {
   const { reminderId, change } = await applyNotificationResponse(context, response);
   if (reminderId) navigation.navigate('ReminderDetail', { reminderId });
-  else navigation.navigate('Tabs', { screen: 'Reminders' }, { pop: true });
+  else openTab(navigation, 'Reminders');
   if (change) showChangeToast(context, response.action, change);
 }
 

@@ -3,5 +3,5 @@ import { TaskFormScreen } from './TaskFormScreen.js';
 
 export const REMINDER_ROUTES = [
   { name: 'ReminderDetail', component: ReminderDetailScreen },
-  { name: 'TaskForm', component: TaskFormScreen },
+  { name: 'TaskForm', component: TaskFormScreen, options: { animation: 'slide_from_bottom' } },
 ];

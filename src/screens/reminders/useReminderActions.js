@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useServiceContext } from '../../context/ServiceContext.js';
+import { openTab } from '../../navigation/openTab.js';
 import { markReminderDone, snoozeReminder } from '../../services/reminders/reminderActions.js';
 import { showChangeToast } from './changeToast.js';
 import { useSingleTapAction } from './useSingleTapAction.js';
@@ -23,8 +24,7 @@ export function useReminderActions() {
   /** Opens the page that a task or suggestion came from, or else asks the product's manuals. */
   function openInstructions({ productId, title, manualId, pageNumber, boxJson }) {
     if (manualId) navigation.navigate('ManualViewer', { manualId, pageNumber, box: JSON.parse(boxJson) });
-    else
-      navigation.navigate('Tabs', { screen: 'Ask', params: { productId, question: title } }, { pop: true });
+    else openTab(navigation, 'Ask', { productId, question: title });
   }
 
   return { markDone, snooze, openDetail, openInstructions };

@@ -14,6 +14,10 @@ export function createVocabulary(sourcesByValue) {
   }));
 }
 
+export function findAllMatches(pattern, text) {
+  return [...text.matchAll(new RegExp(pattern, 'gi'))];
+}
+
 /** Returns the text before the first match of `pattern`, or all of it if there is none. */
 export function cutAtPattern(text, pattern) {
   const index = text.search(pattern);

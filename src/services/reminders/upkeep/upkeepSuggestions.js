@@ -1,4 +1,4 @@
-import { deleteReminderRow } from '../../../database/reminders.js';
+import { deleteReminderRow, selectProductReminders } from '../../../database/reminders.js';
 import {
   deleteResolvedSuggestion,
   insertResolvedSuggestion,
@@ -6,6 +6,7 @@ import {
   selectOpenSuggestions,
 } from '../../../database/upkeepSuggestions.js';
 import { AppError } from '../../errors.js';
+import { foldText } from '../../foldText.js';
 import { insertTask } from '../tasks.js';
 import { findUpkeep } from './findUpkeep.js';
 
@@ -19,9 +20,12 @@ export function saveUpkeepSuggestions(transaction, manual, structuredPages) {
   return replaceManualSuggestions(transaction, manual.id, rows);
 }
 
-/** Returns the suggestions of a product's manuals that the user has neither added nor dismissed. */
-export function listUpkeepSuggestions({ database }, productId) {
-  return selectOpenSuggestions(database, productId);
+/** Returns the suggestions of a product's manuals, less those added, dismissed or already entered by hand. */
+export async function listUpkeepSuggestions({ database }, productId) {
+  const reminders = await selectProductReminders(database, productId);
+  const taskTitles = new Set(reminders.map(({ title }) => foldText(title ?? '')));
+  const suggestions = await selectOpenSuggestions(database, productId);
+  return suggestions.filter(({ title }) => !taskTitles.has(foldText(title)));
 }
 
 /** Hides an open suggestion, and returns its stored row. */

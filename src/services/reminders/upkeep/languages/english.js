@@ -6,22 +6,34 @@ const ADVERB_END =
   '(?=\\s*(?:$|[^\\w\\s]|(?:and|or|to|with|by|in|for|using|if|when|as|basis|clean\\w*|descal\\w*|' +
   'maintenance|care|service|check|inspect\\w*)\\b))';
 
+const CYCLE_NOUN = '(?:cycle|program(?:me)?|course|function|wash)';
+const UPKEEP_CYCLE = `(?:\\S+ ){0,3}(?:\\S*clean|descal|care|maintenance|empty|hot)\\S* ${CYCLE_NOUN}`;
+
 const NOUN_PHRASE_END_PATTERN = createWordPattern(
   'and|or|at|to|with|without|by|in|into|on|for|from|under|using|if|when|whenever|as|after|before|so|that|which',
   'about|around|approx\\w*|once|regularly|periodically|thoroughly|carefully|is|are|should|must|needs?|can|may|will',
-  'out|off|down|up|has|have|requires?|be',
+  'depending|inside|outside(?! of)|out|off|down|up|has|have|requires?|be|every|each|manually|frequently|gently|either|then|but|this|these',
 );
 const LEADING_WORDS_PATTERN = /^(?:(?:out|off|down|up|of|all)\s+)+/i;
-const DETERMINER_PATTERN = /^(?:the|your|this|these|both)\s+/i;
-const LAST_DETERMINER_PATTERN = /^.*\b(?=(?:the|your)\s)/i;
-const PASSIVE_AUXILIARY_PATTERN = /\s(?:(?:should|must|shall|needs?|ha(?:s|ve)|requires?|is|are|be)\s.*)$/i;
-const PRONOUN_PATTERN = /^(?:it|them|this|these|they|you|we|a|an)\b/i;
+const DETERMINER_PATTERN = /^(?:the|your|this|these|both|an?)\s+/i;
+const LAST_DETERMINER_PATTERN = /^.*\b(?=(?:the|your|this|these)\s)/i;
+const PASSIVE_AUXILIARY_PATTERN =
+  /\s(?:(?:should|must|shall|needs?|ha(?:s|ve) to|requires?|is|are|be)\s.*)$/i;
+const PRONOUN_PATTERN = /^(?:it|them|they|you|we|there|no|the|your)(?:\s|$)/i;
+const LEADING_ACRONYM_PATTERN = /^[A-Z]{2,4}(?= [A-Z]?[a-z])/;
+const LEADING_VOWEL_PATTERN = /^[aeiou]/i;
 const PARTICIPLE_PATTERN = /ed$/i;
 
+/** Keeps the capitals of "HEPA filter", but not of "PUMP FILTER". */
+function lowerCaseExceptAcronym(noun) {
+  const acronym = LEADING_ACRONYM_PATTERN.exec(noun)?.[0] ?? '';
+  return acronym + noun.slice(acronym.length).toLowerCase();
+}
+
 function parseNounPhrase(text) {
-  const phrase = cutAtPattern(text.trim().replace(LEADING_WORDS_PATTERN, ''), NOUN_PHRASE_END_PATTERN);
-  const noun = phrase.replace(DETERMINER_PATTERN, '');
-  return noun === '' || PRONOUN_PATTERN.test(noun) ? null : noun.toLowerCase();
+  const phrase = text.trim().replace(LEADING_WORDS_PATTERN, '').replace(DETERMINER_PATTERN, '');
+  const noun = cutAtPattern(phrase, NOUN_PHRASE_END_PATTERN);
+  return noun === '' || PRONOUN_PATTERN.test(noun) ? null : lowerCaseExceptAcronym(noun);
 }
 
 /** Reads "clean the filter", "the filter should be cleaned" and "remove the filter and clean it". */
@@ -33,9 +45,14 @@ function findObject({ textBefore, verb, textAfter }) {
   return isNamed ? parseNounPhrase(subject.replace(LAST_DETERMINER_PATTERN, '')) : null;
 }
 
+function formatTitle(action, object) {
+  const indefiniteArticle = LEADING_VOWEL_PATTERN.test(object) ? 'an' : 'a';
+  return `${action} ${action === 'Run' ? indefiniteArticle : 'the'} ${object}`;
+}
+
 export const ENGLISH = {
   timeWords: 'day|daily|week|fortnight|month|quarterly|year|annual',
-  findInterval: createIntervalFinder({
+  findIntervals: createIntervalFinder({
     numbers: {
       1: 'once|one',
       2: 'twice|two|other|second',
@@ -62,13 +79,15 @@ export const ENGLISH = {
     per: 'a|per|in|/',
   }),
   actions: createVocabulary({
-    Clean: 'clean(?:ed|ing)?',
-    Descale: 'descal(?:e|ed|ing)|decalcif(?:y|ied|ying)',
+    Run: `(?:run(?:ning)?|us(?:e|ing)|perform(?:ing)?|start)(?= ${UPKEEP_CYCLE})|run(?= an? \\S+ clean)`,
+    // Not in a name such as "self-clean", nor in "clean water".
+    Clean: `(?<![&-]|run an? \\S+ )clean(?:ed|ing)?(?!\\S* (?:${CYCLE_NOUN}|water|cloth|agent|tablet))`,
+    Descale: `descal(?:e|ed|ing)(?! ${CYCLE_NOUN})|decalcif(?:y|ied|ying)`,
     Defrost: 'defrost(?:ed|ing)?',
     Replace: 'replac(?:e|ed|ing|ement)|chang(?:e|ed|ing)|renew(?:ed)?',
     Check: 'check(?:ed|ing)?|inspect(?:ed|ing|ion)?',
     Test: 'test(?:ed)?',
-    Empty: 'empt(?:y|ied|ying)',
+    Empty: '(?<!(?:an|is|when) )empt(?:y|ied|ying)',
     Rinse: 'rins(?:e|ed)|flush(?:ed)?',
     Wash: 'wash(?:ed)?(?= the| your| it)|washed',
     Wipe: 'wip(?:e|ed)',
@@ -78,14 +97,16 @@ export const ENGLISH = {
     Service: 'servic(?:e(?= the| your)|ed|ing)',
   }),
   selfExplanatoryActions: ['Descale', 'Defrost', 'Service'],
-  // A negation, a fault's description, or something that the product or its maker does.
+  // A negation, an option, or something that the product or its maker does.
   exclusionPattern: createWordPattern(
-    "not|never|no need|\\w+n['’]t|automatic(?:ally)?|itself|warrant(?:y|ies)|guarantee\\w*|consumption",
+    "not|never|no need|\\w+n['’]t|automatic(?:ally)?|itself|warrant(?:y|ies)|guarantee\\w*|consumption|messages?",
+    'you can|will(?! need| keep| help)|can be set|settings',
   ),
+  conditionPattern: createWordPattern('if|when|unless'),
   genericHeadingPattern: createWordPattern(
     'care|maintenance|cleaning|notes?|tips?|important|caution|warning|notice|safety|general|instructions?',
   ),
   findObject,
   parseNounPhrase,
-  formatTitle: (action, object) => `${action} the ${object}`,
+  formatTitle,
 };

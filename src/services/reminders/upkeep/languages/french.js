@@ -7,6 +7,7 @@ const NOUN_PHRASE_END_PATTERN = createWordPattern(
   'et|ou|avec|sans|pour|afin|dans|sous|sur|en|si|qui|que|au|environ|après|avant|par|lorsque|à l.(?:aide|eau)',
   'doit|doivent|devrai(?:t|ent)|est|sont|soit|peut|régulièrement|soigneusement|minimum|tous|toutes',
 );
+const COMPLEMENT_START_PATTERN = createWordPattern('avec|pour|afin|dans|sous|sur|si|à(?= l)');
 const PARTICIPLE_PATTERN = /ée?s?$/i;
 const APOSTROPHE_END_PATTERN = /['’]$/;
 
@@ -23,7 +24,7 @@ function parseNounPhrase(text) {
 function findObject({ textBefore, verb, textAfter }) {
   const directObject = PARTICIPLE_PATTERN.test(verb)
     ? null
-    : parseNounPhrase(cutAtPattern(textAfter, createWordPattern('avec|pour|afin|dans|sous|sur|à|si')));
+    : parseNounPhrase(cutAtPattern(textAfter, COMPLEMENT_START_PATTERN));
   return directObject ?? parseNounPhrase(textBefore);
 }
 
@@ -33,7 +34,7 @@ const UPKEEP_NOUN = '(?<=(?:nettoyage|entretien|détartrage|contrôle|maintenanc
 
 export const FRENCH = {
   timeWords: 'jour|quotidien|semaine|hebdo|mois|mensuel|mestr|\\bans?\\b|année|annuel',
-  findInterval: createIntervalFinder({
+  findIntervals: createIntervalFinder({
     numbers: {
       1: 'une?',
       2: 'deux',
@@ -78,7 +79,10 @@ export const FRENCH = {
     Désinfecter: `désinfect${VERB_END}`,
   }),
   selfExplanatoryActions: ['Détartrer', 'Dégivrer'],
-  exclusionPattern: createWordPattern('pas|jamais|inutile|automatique(?:ment)?|garantie|consommation'),
+  exclusionPattern: createWordPattern(
+    'pas|jamais|inutile|automatique(?:ment)?|garantie|consommation|message',
+  ),
+  conditionPattern: createWordPattern('si|lorsque|quand'),
   genericHeadingPattern: createWordPattern(
     'entretien|maintenance|nettoyage|remarques?|notes?|conseils?|important|attention|avertissement|sécurité',
   ),

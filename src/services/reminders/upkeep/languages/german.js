@@ -28,7 +28,7 @@ const ADVERB_END = '(?:e[nr]?(?=\\s+(?:Reinigung|Wartung|Pflege|Entkalkung|Kontr
 
 export const GERMAN = {
   timeWords: 'tag|täglich|woche|wöchentlich|monat|quartal|jahr|jährlich',
-  findInterval: createIntervalFinder({
+  findIntervals: createIntervalFinder({
     numbers: {
       1: 'ein',
       2: 'zwei(?:te[ns]?)?',
@@ -74,7 +74,10 @@ export const GERMAN = {
     warten: 'gewartet|warten(?= lassen)',
   }),
   selfExplanatoryActions: ['entkalken', 'abtauen'],
-  exclusionPattern: createWordPattern('nicht|nie(?:mals)?|kein\\w*|automatisch|garantie\\w*|\\w*verbrauch'),
+  exclusionPattern: createWordPattern(
+    'nicht|nie(?:mals)?|kein\\w*|automatisch|garantie\\w*|\\w*verbrauch|meldung',
+  ),
+  conditionPattern: createWordPattern('wenn|falls|sofern'),
   genericHeadingPattern: createWordPattern(
     'pflege|wartung|reinigung|\\w*hinweise?|tipps?|wichtig|achtung|vorsicht|warnung|allgemeines?',
   ),
