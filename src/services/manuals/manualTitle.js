@@ -4,7 +4,7 @@ const EXTENSIONS_PATTERN = /(\.(pdf|jpe?g|png|hei[cf]|webp|php|as[ph]x?|jsp|html
 const COPY_NUMBER_PATTERN = /\s*\(\d+\)$/;
 const WORD_SEPARATOR_PATTERN = /[_+]+|%20/g;
 // A hyphen next to a digit or a capital belongs to a model number, as in DW-640.
-const WORD_HYPHEN_PATTERN = /([a-zà-ÿ])-|-(?=[a-zà-ÿ]{2}|[A-Z][a-z])/g;
+const WORD_HYPHEN_PATTERN = /([a-zà-ÿ]{4}|[a-zà-ÿ](?!-\d))-|-(?=[a-zà-ÿ]{2}|[A-Z][a-z])/g;
 const WORD_PATTERN = /\p{L}{3,}|[\u3040-\u9fff\uac00-\ud7af]{2}/gu;
 const GENERIC_WORD_PATTERN =
   /^(img|dsc[nf]?|pxl|image|photo|scan|screenshot|download|document|doc|file|getfile|index|view|pdf|untitled)$/i;

@@ -4,7 +4,7 @@ import { createTemporaryPath, resolveLibraryPath } from '../library/paths.js';
 import { requireManual } from './manualRows.js';
 import { writePhotoPdf } from './writePhotoPdf.js';
 
-const RESERVED_FILE_NAME_PATTERN = /[\\/:*?"<>|%#]+|^\.+/g;
+const RESERVED_FILE_NAME_PATTERN = /[\s\\/:*?"<>|%#]+|^\.+/g;
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_FILE_NAME_LENGTH = 60;
 

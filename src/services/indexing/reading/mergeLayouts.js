@@ -1,6 +1,6 @@
 import { foldText } from '../../foldText.js';
 import { measureOverlap } from './boxes.js';
-import { joinLineTexts } from './textQuality.js';
+import { countLineCharacters, joinLineTexts } from './textQuality.js';
 
 const MIN_DUPLICATE_OVERLAP = 0.4;
 const MIN_SHARED_WORD_SHARE = 0.3;
@@ -36,7 +36,9 @@ export function mergeLayouts(textLayer, reading) {
   const { layout, garbledLines } = textLayer;
   const rotation = reading.layout.rotation ?? 0;
   // A scanner's stamp or page number can be upright on a sideways scan.
-  const hasOtherRotation = textLayer.isEmpty && rotation !== (layout.rotation ?? 0);
+  const hasOtherRotation =
+    rotation !== (layout.rotation ?? 0) &&
+    countLineCharacters(reading.layout.lines) > countLineCharacters(layout.lines);
   if (hasOtherRotation || isScrambled(textLayer, reading)) return reading.layout;
 
   const addedLines = reading.layout.lines

@@ -1,10 +1,11 @@
 import { resolveLibraryPath } from '../../library/paths.js';
 import { PAGE_IMAGE_DIMENSION } from '../../manuals/images.js';
 import { withTemporaryFile } from '../../manuals/temporaryFile.js';
-import { detectLanguage, UNDETERMINED_LANGUAGE } from '../detectLanguage.js';
+import { countLetters, detectLanguage, UNDETERMINED_LANGUAGE } from '../detectLanguage.js';
 import { mergeLayouts } from './mergeLayouts.js';
 import { createPageRecognizer } from './pageRecognizer.js';
-import { assessTextLayer, mayGraphicsHoldText } from './textLayer.js';
+import { createRecognitionPolicy } from './recognitionPolicy.js';
+import { assessTextLayer } from './textLayer.js';
 import { countLineCharacters, joinLineTexts } from './textQuality.js';
 
 // Below this share of readable characters, a page is marked as hard to read.
@@ -12,6 +13,8 @@ const MIN_READABLE_CONFIDENCE = 0.7;
 // A drawing yields a few stray characters. More than this many is writing.
 const MIN_WRITING_LENGTH = 80;
 const MIN_LANGUAGELESS_CONFIDENCE = 0.6;
+// A shorter text layer may be a scanner's stamp, which says nothing about the scan's rotation.
+const MIN_BODY_LETTER_COUNT = 80;
 
 const DAMAGED_PAGE = {
   layout: { width: 1, height: 1, lines: [] },
@@ -58,45 +61,53 @@ function createTextLayerPage({ layout, language }) {
   };
 }
 
+function createPdfPageReader(context, pdfPath, recognizePage) {
+  const { pdfReader } = context;
+  const policy = createRecognitionPolicy((pageNumber) => pdfReader.measurePageGraphics(pdfPath, pageNumber));
+
+  function recognizePdfPage(pageNumber, { letterCount, layout }) {
+    const knownRotation = letterCount >= MIN_BODY_LETTER_COUNT ? (layout.rotation ?? 0) : null;
+    return withTemporaryFile(context, 'jpg', async (outputPath) => {
+      await pdfReader.renderPage(pdfPath, pageNumber, { outputPath, maxDimension: PAGE_IMAGE_DIMENSION });
+      return discardNoise(await recognizePage(outputPath, { knownRotation }));
+    });
+  }
+
+  return async function readPdfPage(pageNumber) {
+    let layerPage = DAMAGED_PAGE;
+    try {
+      const textLayer = assessTextLayer(await pdfReader.extractPageLayout(pdfPath, pageNumber));
+      layerPage = createTextLayerPage(textLayer);
+      const reason = await policy.findRecognitionReason(pageNumber, textLayer);
+      if (reason === null) return layerPage;
+
+      const reading = await recognizePdfPage(pageNumber, textLayer);
+      const page = createRecognizedPage(mergeLayouts(textLayer, reading), reading);
+      policy.recordRecognition(reason, countLetters(page.text) - textLayer.letterCount);
+      return page;
+    } catch (error) {
+      if (error.code === 'PDF_PAGE_DAMAGED') return { ...layerPage, isHardToRead: true };
+      throw error;
+    }
+  };
+}
+
 /**
  * Returns `readPage({ pageNumber, imagePath })` for one manual. It resolves to { layout, text, language,
  * ocrConfidence, isHardToRead, hasUnreadWriting, isRecognized }. A damaged PDF page is marked, not thrown.
  */
 export function createPageReader(context, manual, signal) {
-  const { pdfReader } = context;
   const recognizePage = createPageRecognizer(context, signal);
-
-  async function readPhoto(imagePath) {
+  if (manual.fileType === 'pdf') {
+    const readPdfPage = createPdfPageReader(
+      context,
+      resolveLibraryPath(context, manual.filePath),
+      recognizePage,
+    );
+    return (page) => readPdfPage(page.pageNumber);
+  }
+  return async function readPhoto({ imagePath }) {
     const reading = discardNoise(await recognizePage(resolveLibraryPath(context, imagePath)));
     return createRecognizedPage(reading.layout, reading);
-  }
-
-  async function needsRecognition(pdfPath, pageNumber, textLayer) {
-    if (textLayer.garbledLines.length > 0 || textLayer.mayBeScrambled) return true;
-    if (!textLayer.mayBePartial) return false;
-    return mayGraphicsHoldText(textLayer, await pdfReader.measurePageGraphics(pdfPath, pageNumber));
-  }
-
-  async function readPdfPage(pdfPath, pageNumber) {
-    const textLayer = assessTextLayer(await pdfReader.extractPageLayout(pdfPath, pageNumber));
-    if (!(await needsRecognition(pdfPath, pageNumber, textLayer))) return createTextLayerPage(textLayer);
-
-    const reading = await withTemporaryFile(context, 'jpg', async (outputPath) => {
-      await pdfReader.renderPage(pdfPath, pageNumber, { outputPath, maxDimension: PAGE_IMAGE_DIMENSION });
-      const isLayerReliable = textLayer.language !== UNDETERMINED_LANGUAGE && !textLayer.isEmpty;
-      const knownRotation = isLayerReliable ? (textLayer.layout.rotation ?? 0) : null;
-      return discardNoise(await recognizePage(outputPath, { knownRotation }));
-    });
-    return createRecognizedPage(mergeLayouts(textLayer, reading), reading);
-  }
-
-  return async function readPage({ pageNumber, imagePath }) {
-    if (imagePath) return readPhoto(imagePath);
-    try {
-      return await readPdfPage(resolveLibraryPath(context, manual.filePath), pageNumber);
-    } catch (error) {
-      if (error.code === 'PDF_PAGE_DAMAGED') return DAMAGED_PAGE;
-      throw error;
-    }
   };
 }

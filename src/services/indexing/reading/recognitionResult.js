@@ -1,10 +1,14 @@
+import { isCodeLine } from '../errorCodes/codeSyntax.js';
 import { rotateBox, rotateSize, unrotateBox } from './boxes.js';
 import { countLineCharacters, isGarbledText, joinLineTexts } from './textQuality.js';
 
 // In multiples of the line's height. A wider gap separates table cells or columns.
 const MAX_WORD_GAP = 1.2;
 const MIN_LINE_CONFIDENCE = 0.55;
-const TABLE_BORDER_PATTERN = /^[|_]*$/;
+// Parts of drawings are read as one or two characters.
+const MAX_STRAY_LENGTH = 2;
+const MIN_STRAY_CONFIDENCE = 0.75;
+const TABLE_BORDER_PATTERN = /^[|_\\]*$/;
 const UNSPACED_SCRIPT_GAP_PATTERN = /([\u3000-\u9fff]) (?=[\u3000-\u9fff])/g;
 
 function convertToFractions({ x, y, width, height }, imageSize) {
@@ -45,21 +49,26 @@ function splitAtWideGaps(words, uprightSize) {
   return runs;
 }
 
-/** The height is that of the tallest word, not of the union, which grows with a photo's skew. */
+/** The box has the tallest word's height around the words' mean centre; their union would grow with skew. */
 function createLine(words, rotation) {
-  const tallestWord = words.reduce((tallest, word) => (word.height > tallest.height ? word : tallest));
+  const height = Math.max(...words.map((word) => word.height));
+  const centerY = words.reduce((sum, word) => sum + word.y + word.height / 2, 0) / words.length;
   const x = Math.min(...words.map((word) => word.x));
   const width = Math.max(...words.map((word) => word.x + word.width)) - x;
   const text = words.map((word) => word.text).join(' ');
   return {
     text: text.replace(UNSPACED_SCRIPT_GAP_PATTERN, '$1'),
-    ...unrotateBox({ x, y: tallestWord.y, width, height: tallestWord.height }, rotation),
+    ...unrotateBox({ x, y: centerY - height / 2, width, height }, rotation),
   };
 }
 
-function isConfident(words) {
-  const confidenceSum = words.reduce((sum, word) => sum + (word.confidence ?? 1) * word.text.length, 0);
-  return confidenceSum >= MIN_LINE_CONFIDENCE * countLineCharacters(words);
+function isReadable({ text }, words) {
+  const weightedSum = words.reduce((sum, word) => sum + (word.confidence ?? 1) * word.text.length, 0);
+  const confidence = weightedSum / countLineCharacters(words);
+  if (confidence < MIN_LINE_CONFIDENCE) return false;
+  const isStray = text.length <= MAX_STRAY_LENGTH && confidence < MIN_STRAY_CONFIDENCE;
+  // An error code in a table cell is short, and is no word.
+  return !(isStray || isGarbledText(text)) || isCodeLine(text);
 }
 
 /**
@@ -78,7 +87,7 @@ export function createRecognitionResult(imageSize, wordLines) {
   );
 
   const allLines = runs.map((words) => createLine(words, rotation));
-  const lines = allLines.filter((line, index) => isConfident(runs[index]) && !isGarbledText(line.text));
+  const lines = allLines.filter((line, index) => isReadable(line, runs[index]));
   const [readableLength, totalLength] = [lines, allLines].map(countLineCharacters);
   return {
     text: joinLineTexts(lines),

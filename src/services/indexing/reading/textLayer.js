@@ -1,5 +1,6 @@
 import { countLetters, detectLanguage, UNDETERMINED_LANGUAGE } from '../detectLanguage.js';
 import { rotateBox } from './boxes.js';
+import { repairEncoding } from './repairEncoding.js';
 import {
   countGarbledCharacters,
   countLineCharacters,
@@ -18,8 +19,6 @@ const MIN_SCRAMBLED_LETTER_COUNT = 150;
 const MAX_SPARSE_LETTER_COUNT = 400;
 const MIN_TEXTLESS_HEIGHT = 0.4;
 const MAX_EMPTY_LETTER_COUNT = 20;
-const MIN_SCAN_COVERAGE = 0.3;
-const MIN_SCAN_COVERAGE_WITHOUT_TEXT = 0.03;
 const WORD_CHARACTER_PATTERN = /[\dA-Za-z\u00c0-\ud7af]/;
 
 /** Returns the garbled lines, with all lines of a font that is mostly garbled. */
@@ -68,7 +67,7 @@ function measureTextlessHeight(lines, rotation) {
 
 /** Sorts a PDF page's text layer into readable and garbled lines, and says whether it can be trusted. */
 export function assessTextLayer(layout) {
-  const { readableLines, garbledLines } = separateGarbledLines(layout.lines);
+  const { readableLines, garbledLines } = separateGarbledLines(repairEncoding(layout.lines));
   const text = joinLineTexts(readableLines);
   const language = detectLanguage(text);
   const letterCount = countLetters(text);
@@ -83,13 +82,4 @@ export function assessTextLayer(layout) {
       letterCount <= MAX_SPARSE_LETTER_COUNT ||
       measureTextlessHeight(readableLines, layout.rotation ?? 0) >= MIN_TEXTLESS_HEIGHT,
   };
-}
-
-/** Returns true if a page's images or outlined shapes could hold text that its text layer lacks. */
-export function mayGraphicsHoldText(textLayer, { imageCoverage, outlineGlyphCount }) {
-  const minCoverage = textLayer.isEmpty ? MIN_SCAN_COVERAGE_WITHOUT_TEXT : MIN_SCAN_COVERAGE;
-  return (
-    imageCoverage >= minCoverage ||
-    outlineGlyphCount > Math.max(MAX_EMPTY_LETTER_COUNT, textLayer.letterCount)
-  );
 }
