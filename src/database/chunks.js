@@ -5,7 +5,7 @@ const INSERTED_COLUMNS = [
   'sectionNumber',
   'language',
   'kind',
-  'isTroubleshooting',
+  'topic',
   'heading',
   'headingTerms',
   'contextTerms',
@@ -26,7 +26,6 @@ export async function insertChunks(transaction, { manualId, firstChunkId }, chun
       ...chunk,
       id: firstChunkId + start + offset,
       manualId,
-      isTroubleshooting: Number(chunk.isTroubleshooting),
       blocksJson: JSON.stringify(chunk.blocks),
     }));
     await transaction.runStatement(
@@ -73,7 +72,7 @@ export async function selectPostings(database, phrases, idRanges) {
 /** Returns the listed chunks without their blocks, which ranking does not need. */
 export function selectChunkTerms(database, chunkIds) {
   return database.selectRows(
-    `SELECT id, manualId, pageNumber, sectionNumber, language, kind, isTroubleshooting,
+    `SELECT id, manualId, pageNumber, sectionNumber, language, kind, topic,
        headingTerms, contextTerms, bodyTerms
      FROM chunks WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(chunkIds)],

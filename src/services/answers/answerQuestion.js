@@ -36,14 +36,20 @@ function describeChunk({ productId, manualId, pageNumber, heading, language, blo
   };
 }
 
+function isSamePlace(first, second) {
+  return (
+    first.manualId === second.manualId &&
+    first.pageNumber === second.pageNumber &&
+    first.sectionNumber === second.sectionNumber &&
+    first.headingTerms === second.headingTerms
+  );
+}
+
 /** Returns the best chunk if it covers the question, and a close runner-up from another section. */
 function selectAnswerChunks(query, [best, ...others]) {
   if (!best || !isAnswer(query, best)) return [];
   const runnerUp = others.find(
-    (chunk) =>
-      chunk.kind === 'tableRow' ||
-      chunk.manualId !== best.manualId ||
-      chunk.sectionNumber !== best.sectionNumber,
+    (chunk) => chunk.bodyTerms !== best.bodyTerms && chunk.headingTerms !== best.headingTerms,
   );
   return runnerUp && runnerUp.score >= P.SECOND * best.score && isAnswer(query, runnerUp)
     ? [best, runnerUp]
@@ -52,7 +58,9 @@ function selectAnswerChunks(query, [best, ...others]) {
 
 async function answerFromChunks(database, text, scope) {
   const { query, rankedChunks } = await searchChunks(database, text, scope);
-  const topChunks = rankedChunks.slice(0, RETRIEVED_CHUNK_COUNT);
+  const topChunks = rankedChunks
+    .filter((chunk, rank) => rank === rankedChunks.findIndex((other) => isSamePlace(chunk, other)))
+    .slice(0, RETRIEVED_CHUNK_COUNT);
   const answerChunks = selectAnswerChunks(query, topChunks);
   const neighbourIds = answerChunks.flatMap(({ id }) => NEIGHBOUR_OFFSETS.map((offset) => id + offset));
   const storedChunks = await selectChunks(database, [...topChunks.map(({ id }) => id), ...neighbourIds]);
@@ -63,8 +71,8 @@ async function answerFromChunks(database, text, scope) {
     productId: scope.indexes.find((index) => index.manualId === chunk.manualId).productId,
   });
   const limits = [
-    { maxLength: P.LENGTH, maxStepsLength: P.STEPS_LENGTH },
-    { maxLength: P.SECOND_LENGTH, maxStepsLength: P.SECOND_LENGTH },
+    { maxLength: P.LENGTH, maxProcedureLength: P.PROC_LENGTH, maxStepsLength: P.STEPS_LENGTH },
+    { maxLength: P.SECOND_LENGTH, maxProcedureLength: P.SECOND_LENGTH, maxStepsLength: P.SECOND_LENGTH },
   ];
   const passages = answerChunks.map((chunk, rank) =>
     createPassage(query, completeChunk(chunk), chunksById, limits[rank]),

@@ -1,11 +1,16 @@
-import { foldText } from '../foldText.js';
+import { detectTopic } from './detectTopic.js';
 import { splitSentences } from './splitSentences.js';
+import { NOTE_LABEL_PATTERN, WARNING_LABEL_PATTERN } from './structure/vocabulary.js';
 
 const MAX_CHUNK_LENGTH = 800;
+const MAX_PARENT_HEADING_COUNT = 2;
+// Text this many pages after the last heading more likely follows an unrecognized one.
+const MAX_HEADING_PAGE_DISTANCE = 2;
 const STEP_MARKER_PATTERN = /\d/;
-// Tested against folded headings and column headers.
-const TROUBLESHOOTING_PATTERN =
-  /troublesho|problem|symptom|\bcauses?\b|\bfaults?\b|malfunction|remed|solution|not work|what to do|before (you )?call|storung|ursache|abhilfe|fehler|was tun|depannage|anomalie|\bpannes?\b|que faire|\bcausa/;
+const HAZARD_TITLE_PATTERN = /^(risk|danger) of |\bhazard\b|^risques? d|gefahr\b/i;
+// Figure labels and page numbers have neither a word nor a number with a unit.
+const CONTENT_PATTERN =
+  /[A-Za-z\u00c0-\u1fff]{3}|[\u3040-\ud7af]|\d\s?(°|%|[a-z]{2}|[glVW]\b)|\d{3}[ -]\d{3}/;
 
 export function isStep(block) {
   return block.type === 'listItem' && STEP_MARKER_PATTERN.test(block.marker ?? '');
@@ -35,6 +40,30 @@ function splitLongBlock(block) {
   }));
 }
 
+/** Returns the page's blocks without figure labels. The title of a note or warning does not start a section. */
+function listContentBlocks(page) {
+  return page.blocks
+    .filter((block) => CONTENT_PATTERN.test(block.text))
+    .map((block) => {
+      if (block.type !== 'heading') return block;
+      const isWarning = WARNING_LABEL_PATTERN.test(block.text) || HAZARD_TITLE_PATTERN.test(block.text);
+      return isWarning || NOTE_LABEL_PATTERN.test(block.text)
+        ? { ...block, type: 'paragraph', isWarning }
+        : block;
+    });
+}
+
+/** A row with an empty first cell, such as a further cause of a symptom, takes that of the row before it. */
+function fillFirstCell(row, previousRun) {
+  const previousCells = previousRun?.blocks[0].cells;
+  if (row.cells[0] !== '' || previousCells?.length !== row.cells.length) return row;
+  return {
+    ...row,
+    cells: [previousCells[0], ...row.cells.slice(1)],
+    text: `${previousCells[0]} ${row.text}`,
+  };
+}
+
 /** Returns runs of blocks that share a page and headings. Each table row is a run of its own. */
 function splitRuns(pages) {
   const runs = [];
@@ -42,18 +71,29 @@ function splitRuns(pages) {
   let sectionNumber = 0;
   for (const page of pages) {
     let run = null;
-    for (const block of page.blocks) {
+    for (const block of listContentBlocks(page)) {
       if (block.type === 'heading') {
-        headings = [...headings.filter((heading) => heading.level < block.level), block];
+        // A heading with no text of its own is a parent, whatever its size.
+        const emptyHeading = runs.at(-1)?.sectionNumber === sectionNumber ? null : headings.at(-1);
+        const parents = headings.filter((heading) => heading.level < block.level || heading === emptyHeading);
+        headings = [...parents.slice(-MAX_PARENT_HEADING_COUNT), { ...block, pageNumber: page.pageNumber }];
         sectionNumber += 1;
         run = null;
         continue;
       }
       if (run === null || block.type === 'tableRow' || run.blocks[0].type === 'tableRow') {
-        run = { page, sectionNumber, headings: headings.map((heading) => heading.text), blocks: [] };
+        const isCurrent =
+          block.type === 'tableRow' ||
+          page.pageNumber - headings.at(-1)?.pageNumber <= MAX_HEADING_PAGE_DISTANCE;
+        run = {
+          page,
+          sectionNumber,
+          headings: isCurrent ? headings.map((heading) => heading.text) : [],
+          blocks: [],
+        };
         runs.push(run);
       }
-      run.blocks.push(block);
+      run.blocks.push(block.type === 'tableRow' ? fillFirstCell(block, runs.at(-2)) : block);
     }
   }
   return runs;
@@ -72,14 +112,13 @@ export function createChunks(structuredPages) {
     const groups = isTableRow
       ? [blocks]
       : groupByLength(blocks.flatMap(splitLongBlock), (block) => block.text.length);
+    const topic = detectTopic([...headings, ...(blocks[0].columnHeaders ?? [])]);
     return groups.map((group) => ({
       pageNumber: page.pageNumber,
       language: page.language,
       sectionNumber,
       kind: getChunkKind(page, group),
-      isTroubleshooting: TROUBLESHOOTING_PATTERN.test(
-        foldText([...headings, ...(group[0].columnHeaders ?? [])].join(' ')),
-      ),
+      topic,
       heading: headings.at(-1) ?? null,
       parentHeadings: headings.slice(0, -1),
       blocks: group,

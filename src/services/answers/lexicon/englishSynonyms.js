@@ -259,4 +259,78 @@ export const ENGLISH_SYNONYMS = `
   centre, center
   automatic, auto, automatically, by itself, on its own
   wrong, incorrect
+  freeze, freezing > frost, ice, cold, below zero
+  not fill, no water > water not supplied, water supply, water inlet, water tap
+  not drain, not empty, standing water, full of water, water left, water sitting > drain, water remains, pump
+  not heat, not hot, not warm, no heat, stays cold > cold, temperature low, heating
+  not cool, not cold, too warm > temperature high, cooling, warm
+  not dry, still wet, still damp > drying, wet, damp
+  not clean, still dirty > residue, soiled, washing result, food remains
+  not start, not turn on, not switch on, not come on, not power up > not work, not operate, power supply
+  not work, not function, not operate, not respond, not run, unresponsive > not start, malfunction
+  not open > locked, unlock, release
+  not light, not ignite > ignition, flame
+  cut out, cuts off, keeps stopping, shuts itself > stop, switch off, turn off, interrupted
+  lock out, locked out > lock, unlock
+  trip, blow > fuse, circuit breaker
+  melt, thaw, soften > defrost, warm
+  spoil, rot, wilt, stale > fresh, storage
+  shrink, shrunk > temperature, delicate, care label
+  tear, rip, hole, snag > damage
+  fade, discolour, discolor, discoloration, tarnish > colour, stain
+  scratch, scuff, chip, dent > damage, abrasive
+  sticky, tacky, slimy, slime, sludge > residue, deposit
+  crumbs, scraps, bits of food, food particles > food residue, food remains, debris
+  hair, pet hair, tangle, tangled > brush, lint
+  spill, spillage, boil over, splash, splatter, spatter > overflow, residue
+  baked on, burnt on, caked, crusty, stubborn, encrusted > heavily soiled, residue
+  uneven, unevenly, patchy, lopsided > evenly, level, unbalanced
+  tilt, lean, slope, wonky, crooked > level, feet
+  tip over, topple > stability, secure
+  loose, slack > tighten, secure
+  tighten, screw > secure
+  loosen, unscrew, undo > remove
+  reverse door, door reversal, swap hinge, change door side, other side, other way round > hinge, reverse
+  trickle, weak flow, low pressure > slow, flow, pressure
+  draught, draft, breeze, blowing > airflow, air direction, fan speed
+  stuffy, muggy, humid, clammy > humidity, dry, ventilation
+  night, bedtime, asleep, sleep > sleep mode, night mode, timer
+  half load, half full, few items, small load
+  overload, overfill, too full > maximum load
+  rise, prove, proof > dough
+  bake, roast, cook
+  toast, brown, crisp, crispy > grill
+  keep warm, warming > warm
+  flame, ignite, ignition, igniter > burner, light
+  gas smell, gas leak > gas
+  fire, flames, burning > smoke
+  shock, tingle > electric shock, earth
+  pacemaker, implant > medical
+  pet, dog, cat, animal
+  celsius, centigrade, fahrenheit > temperature unit
+  daylight saving, summer time, dst > clock, time
+  standby, idle, sleep mode
+  demo, showroom, shop mode, store mode, retail mode
+  sabbath, shabbat
+  bleed, vent air, purge > air
+  repressurise, repressurize > pressure, fill
+  thermostat, room controller, temperature control
+  salt, regenerating salt > water softener
+  bleach, chlorine, whitener
+  vinegar, citric acid, lemon > descale
+  food, groceries, meal, leftovers
+  bottle, jar > container
+  plastic, tupperware
+  wood, wooden
+  shoes, trainers, sneakers
+  curtains, drapes
+  jacket, coat, anorak > outdoor, waterproof
+  sportswear, activewear, gym kit > sports
+  font, text size, lettering
+  enlarge, magnify, zoom, bigger > size, increase
+  lag, delay, out of sync > sync
+  signal, reception
+  record, recording, tape
+  notification, notify, alert, reminder
+  diagnose, diagnosis, diagnostics, self test > troubleshooting, test
 `;

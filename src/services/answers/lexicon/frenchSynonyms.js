@@ -117,4 +117,35 @@ export const FRENCH_SYNONYMS = `
   télé, télévision, téléviseur, tv
   appli, application
   automatique, auto, tout seul
+  ne démarre pas, ne fonctionne pas, ne marche pas, ne s'allume pas, ne répond pas, mort > alimentation
+  ne chauffe pas, reste froid > température, chauffage
+  eau stagne, eau reste, plein d'eau > vidange, évacuation
+  pas d'eau, ne se remplit pas > arrivée d'eau, robinet
+  disjoncter, disjoncteur, fusible, plombs
+  vitre, verre, fenêtre > porte
+  rouille, corrosion, rouillé
+  gras, graisse, huile
+  brûlé, cramé, carbonisé > trop cuit
+  cru, pas cuit > cuisson
+  déborder, renverser, éclaboussure, projection
+  froissé, pli, chiffonné > repassage, défroissage
+  peluche, bouloche, poil, cheveu
+  oublier, oubli > ajouter
+  bancal, penché, de travers > niveau, pied
+  sens d'ouverture, inverser, charnière, réversibilité
+  fade, léger, aqueux > intensité, mouture
+  moulin, broyeur > mouture
+  luminosité, sombre, lumineux
+  fort, volume > son
+  aspiration, aspirer
+  chauffage, radiateur > chauffer
+  eau chaude, ecs, eau chaude sanitaire
+  clim, climatiseur, climatisation
+  économiser, économie, éco, facture > énergie, consommation
+  feu, incendie, flamme > fumée
+  numéro de série, plaque signalétique, référence
+  pièce détachée, pièce de rechange, accessoire
+  couverts, couteau, fourchette
+  liquide de rinçage, produit de rinçage
+  pastille, tablette, capsule, dosette
 `;

@@ -107,4 +107,40 @@ export const GERMAN_SYNONYMS = `
   fernseher, tv, fernsehgerät
   sender, kanal > programm
   aktualisieren, update, aktualisierung
+  nicht warm, nicht heiß, bleibt kalt, heizt nicht > erwärmt, temperatur
+  geht nicht, startet nicht, funktioniert nicht, läuft nicht, reagiert nicht, nicht angehen, tot > nicht starten
+  kein wasser > wasserzulauf, wasserhahn
+  wasser steht, restwasser > abpumpen, ablauf
+  sicherung, schutzschalter, fi > auslösen
+  scheibe, fenster, sichtfenster, glas > tür
+  schimmel, stockflecken > geruch, reinigen
+  rost, korrosion, rostflecken
+  fett, fettig, öl > verschmutzung
+  angebrannt, verbrannt, eingebrannt, verkrustet > dunkel, hartnäckig
+  roh, nicht gar, nicht durch > garzeit
+  ungleichmäßig > gleichmäßig, umrühren, wenden
+  überlaufen, überkochen, spritzen, verschütten
+  knittern, falten, zerknittert > bügeln, knitterschutz
+  flusen, fusseln, haare
+  schleudern, schleuderdrehzahl, drehzahl, umdrehungen
+  vergessen, nachlegen > hinzufügen
+  bettdecke, decke, daunen, bettwäsche
+  weichspüler, pflegemittel
+  klarspüler, glanzspüler
+  besteck, messer, gabel
+  schief, wackelig, kippeln > ausrichten, füße, waagerecht
+  türanschlag, scharnier, tür wechseln
+  wässrig, dünn, schwach > stärke, mahlgrad
+  milchschaum, aufschäumen
+  mahlwerk, mühle > mahlgrad
+  dunkel, hell, helligkeit
+  lauter, leiser > lautstärke
+  saugkraft, saugleistung
+  heizung, heizkörper > heizen
+  warmwasser, brauchwasser, heißwasser
+  winter, frost, einfrieren > frostschutz
+  sparen, sparsam, eco, öko > energie, verbrauch
+  brand, feuer, brennen, flammen > rauch
+  seriennummer, typenschild, modellnummer
+  ersatzteil, zubehör
 `;

@@ -1,4 +1,5 @@
 import { extractTerms } from '../../indexing/terms/extractTerms.js';
+import { splitWords } from '../../indexing/terms/splitWords.js';
 import { ENGLISH_SYNONYMS } from './englishSynonyms.js';
 import { FRENCH_SYNONYMS } from './frenchSynonyms.js';
 import { GERMAN_SYNONYMS } from './germanSynonyms.js';
@@ -37,4 +38,9 @@ export function getSynonymMap(language) {
   if (!synonymMaps.has(language))
     synonymMaps.set(language, parseSynonyms(SYNONYM_TEXTS.get(language) ?? '', language));
   return synonymMaps.get(language);
+}
+
+/** Returns the folded words of a language's map, for typo correction. */
+export function listSynonymWords(language) {
+  return splitWords(SYNONYM_TEXTS.get(language) ?? '');
 }

@@ -9,18 +9,20 @@ export function mergeBoxes(boxes) {
   return { x, y, width, height };
 }
 
-/** Returns the unbroken run of chunks around `chunk` that share its section, and are all rows or all prose. */
+function isSubsection(other, chunk) {
+  return chunk.headingTerms !== '' && other.contextTerms.split('\n').includes(chunk.headingTerms);
+}
+
+/** Returns the chunks around `chunk` in its section and, after it, its subsections: only rows, or only prose. */
 function collectSection(chunk, chunksById) {
-  const isSibling = (other) =>
-    other?.manualId === chunk.manualId &&
-    other.sectionNumber === chunk.sectionNumber &&
-    other.language === chunk.language &&
-    (other.blocks[0].type === 'tableRow') === (chunk.kind === 'tableRow');
+  const isSibling = (other) => other?.manualId === chunk.manualId && other.language === chunk.language;
+  const isInSection = (other) => isSibling(other) && other.sectionNumber === chunk.sectionNumber;
+  const continuesSection = (other) => isInSection(other) || (isSibling(other) && isSubsection(other, chunk));
   const section = [chunk];
-  while (isSibling(chunksById.get(section[0].id - 1))) section.unshift(chunksById.get(section[0].id - 1));
-  while (isSibling(chunksById.get(section.at(-1).id + 1)))
+  while (isInSection(chunksById.get(section[0].id - 1))) section.unshift(chunksById.get(section[0].id - 1));
+  while (continuesSection(chunksById.get(section.at(-1).id + 1)))
     section.push(chunksById.get(section.at(-1).id + 1));
-  return section;
+  return section.filter((other) => (other.blocks[0].type === 'tableRow') === (chunk.kind === 'tableRow'));
 }
 
 function createCitations(manualId, sources) {

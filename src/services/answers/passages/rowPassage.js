@@ -41,7 +41,7 @@ export function selectRowExcerpt(chunk, sectionChunks) {
   return {
     heading: hasTitle ? joinItems(firstCell) : chunk.heading,
     blocks: rowChunks.flatMap(({ blocks }) =>
-      formatRow(blocks[0], hasTitle ? 1 : 0, chunk.isTroubleshooting),
+      formatRow(blocks[0], hasTitle ? 1 : 0, chunk.topic === 'troubleshooting'),
     ),
     sources: rowChunks.map(({ pageNumber, blocks }) => ({ pageNumber, box: blocks[0].box })),
   };

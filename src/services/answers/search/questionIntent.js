@@ -1,28 +1,28 @@
 import { foldText } from '../../foldText.js';
 
-// Tested in order against the folded question.
+const DURATION_PATTERN =
+  /\bhow (long|often)\b|\bwie (lange|oft)\b|\bcombien de (temps|fois)\b|\bquelle (frequence|duree)\b/;
+const QUANTITY_PATTERN =
+  /\bhow (much|many|big|heavy|wide|tall|high|deep|hot|cold|loud|far)\b|\bmax(imum|imale?)?\b|\bwie ?(viele?|gross|schwer|hoch|breit|heiss)\b|\bcombien\b/;
+const MEASURE_QUESTION_PATTERN =
+  /^\W*(what|whats|which|welche\w*|quel\w*)\b.*\b(temperatur\w*|size|weight|capacit\w*|dimensions?|speed|pressure|voltage|wattage|consumption|gewicht|leistung|druck|taille|poids|quantite|puissance|pression|vitesse|taux|concentration)\b/;
+const SYMPTOM_PATTERN =
+  /\b(why|wrong|problems?|issues?|wont|cant|doesnt|isnt|not|unable|keeps|warum|wieso|nicht|was tun|pourquoi|pas|que faire)\b|n['’]t\b/;
+const PROCEDURE_PATTERN = /\b(how|steps|wie|comment|como|hoe)\b/;
+const QUESTION_WORD_PATTERN =
+  /^\W*(what|whats|which|where|when|who|can|could|is|are|does|do|should|tell|explain|was|welche\w*|wo|wann|wer|kann|darf|ist|quel\w*|qu|que|qui|ou|quand|est|peut|puis|faut)\b/;
+
 const INTENT_PATTERNS = [
-  [
-    'duration',
-    /\bhow (long|often)\b|\bwie (lange|oft)\b|\bcombien de (temps|fois)\b|\bquelle (frequence|duree)\b/,
-  ],
-  [
-    'quantity',
-    /\bhow (much|many|big|heavy|wide|tall|high|deep|hot|cold|loud|far)\b|\b(what|which) (temperature|size)\b|\bmax(imum|imale?)?\b|\bwie ?(viele?|gross|schwer|hoch|breit|heiss)\b|\bwelche temperatur\b|\bcombien\b|\bquel(le)? (temperature|taille|poids|quantite)\b/,
-  ],
-  [
-    'problem',
-    /\b(why|wrong|problems?|issues?|wont|cant|doesnt|isnt|not|unable|keeps?|warum|wieso|nicht|was tun|pourquoi|pas|que faire)\b|n['’]t\b/,
-  ],
-  ['procedure', /\b(how|steps|wie|comment|como|come|hoe)\b/],
-  [
-    'fact',
-    /^\W*(what|whats|which|where|when|who|can|is|are|does|do|should|was|welche\w*|wo|wann|wer|kann|darf|ist|quel\w*|qu|que|qui|ou|quand|est|peut|puis|faut)\b/,
-  ],
+  ['duration', DURATION_PATTERN],
+  ['quantity', QUANTITY_PATTERN],
+  ['symptom', SYMPTOM_PATTERN],
+  ['quantity', MEASURE_QUESTION_PATTERN],
+  ['procedure', PROCEDURE_PATTERN],
+  ['fact', QUESTION_WORD_PATTERN],
 ];
 
-/** Returns 'duration', 'quantity', 'problem', 'procedure', 'fact', or 'statement' for text that asks nothing. */
+/** Returns 'duration', 'quantity', 'procedure', 'fact' or 'symptom'. Text that asks nothing describes a symptom. */
 export function detectIntent(text) {
   const foldedText = foldText(text);
-  return INTENT_PATTERNS.find(([, pattern]) => pattern.test(foldedText))?.[0] ?? 'statement';
+  return INTENT_PATTERNS.find(([, pattern]) => pattern.test(foldedText))?.[0] ?? 'symptom';
 }

@@ -1,7 +1,6 @@
+import { containsFigure } from './figures.js';
 import { createLineMatcher, getBestHits, sumWeights } from './matchTerms.js';
 import { P } from './P.js';
-
-const NUMBER_PATTERN = /\d/;
 
 /** Returns the ids of the chunks that hold the most concept weight, judged from the postings alone. */
 export function selectCandidateIds(concepts) {
@@ -81,13 +80,16 @@ function scoreAdjacentPairs(concepts, { heading, body }) {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-function hasNumberNearHit(concepts, chunk, { body }) {
-  const lines = chunk.bodyTerms.split('\n');
-  if (chunk.kind === 'tableRow') return NUMBER_PATTERN.test(chunk.bodyTerms);
-  return body.some(
-    ({ hits }, index) =>
-      hits.some((hit) => !concepts[hit.conceptIndex].isOptional) && NUMBER_PATTERN.test(lines[index]),
-  );
+function hasFigureNearHit({ concepts, intent }, chunk, { heading, body }) {
+  const isRequiredHit = (hit) => !concepts[hit.conceptIndex].isOptional;
+  const isAboutQuestion =
+    chunk.kind === 'tableRow' || (intent === 'duration' && heading.hits.some(isRequiredHit));
+  return chunk.bodyTerms
+    .split('\n')
+    .some(
+      (terms, index) =>
+        containsFigure(terms, intent) && (isAboutQuestion || body[index].hits.some(isRequiredHit)),
+    );
 }
 
 /** How well the kind of chunk suits the kind of question. */
@@ -95,10 +97,18 @@ function computePrior({ concepts, intent, languages }, chunk, match) {
   let prior = languages.includes(chunk.language) ? 1 : P.OTHERLANG;
   if (chunk.kind === 'navigation') prior *= P.NAV;
   if (intent === 'procedure' && chunk.kind === 'steps') prior *= P.STEPS;
-  if (chunk.isTroubleshooting)
-    prior *= intent === 'problem' || intent === 'statement' ? P.TROUBLE : P.TROUBLE_OFF;
-  if ((intent === 'quantity' || intent === 'duration') && hasNumberNearHit(concepts, chunk, match))
-    prior *= P.NUMBER;
+  if (chunk.topic === 'troubleshooting') prior *= intent === 'symptom' ? P.TROUBLE : P.TROUBLE_OFF;
+  if (chunk.topic === 'specifications' && intent === 'quantity') prior *= P.SPEC;
+  if (chunk.topic === 'safety') prior *= P.SAFETY;
+  if (chunk.kind === 'tableRow' && chunk.topic === null) prior *= intent === 'procedure' ? P.ROW_PROC : P.ROW;
+  if (
+    intent === 'symptom' &&
+    match.heading.hits.length > 0 &&
+    chunk.topic === 'troubleshooting' &&
+    concepts.some((c) => c.term === 'not') === chunk.headingTerms.split(' ').includes('not')
+  )
+    prior *= P.POLARITY;
+  if (hasFigureNearHit({ concepts, intent }, chunk, match)) prior *= P.NUMBER;
   return prior;
 }
 
@@ -131,6 +141,7 @@ export function rankChunks(query, chunks) {
         scoreFields(concepts, match) +
         P.SENTENCE * scoreBestSentence(concepts, match) +
         P.HEADFIT * scoreHeadingFit(concepts, match) +
+        P.LINEFIT * Math.max(...match.body.map((heading) => scoreHeadingFit(concepts, { heading }))) +
         P.PAIR * scoreAdjacentPairs(concepts, match) +
         P.SECTION *
           sumWeights(concepts, getBestHits(concepts, sectionLines.get(getSectionKey(chunk)), 'value'));

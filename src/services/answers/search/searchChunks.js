@@ -17,8 +17,9 @@ export function resolveScope(indexes, text) {
 
 /** Returns the analyzed query, and the candidate chunks best first. */
 export async function searchChunks(database, text, scope) {
-  const concepts = await weighConcepts(database, { ...scope, concepts: createConcepts(text, scope) });
-  const query = { concepts, intent: detectIntent(text), languages: scope.languages };
+  const intent = detectIntent(text);
+  const concepts = await weighConcepts(database, { ...scope, intent, concepts: createConcepts(text, scope) });
+  const query = { concepts, intent, languages: scope.languages };
   const candidates = await selectChunkTerms(database, selectCandidateIds(concepts));
   return { query, rankedChunks: rankChunks(query, candidates) };
 }

@@ -1,9 +1,9 @@
 import { distance } from 'fastest-levenshtein';
 
 const MIN_CORRECTED_LENGTH = 4;
-const MIN_LENGTH_FOR_PLAIN_EDIT = 5;
-const MIN_LENGTH_FOR_ANY_SUBSTITUTION = 7;
-const MIN_LENGTH_FOR_TWO_EDITS = 9;
+const MIN_LENGTH_FOR_EXTRA_LETTER = 5;
+const MIN_LENGTH_FOR_LIKELY_EDITS = 6;
+const MIN_LENGTH_FOR_ANY_EDITS = 8;
 const DOUBLED_LETTER_PATTERN = /(.)\1/g;
 const VOWEL_PATTERN = /[aeiouy]/g;
 const KEYBOARD_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
@@ -26,23 +26,32 @@ function isLikelySubstitution(word, candidate) {
 const collapseDoubles = (word) => word.replace(DOUBLED_LETTER_PATTERN, '$1');
 const removeVowels = (word) => collapseDoubles(word).replace(VOWEL_PATTERN, '');
 
-/** Returns how unlikely it is that `word` is a typo for `candidate`, or Infinity if it is another word. */
+function isSubsequence(word, candidate) {
+  let matchedCount = 0;
+  for (const letter of candidate) if (letter === word[matchedCount]) matchedCount += 1;
+  return matchedCount === word.length;
+}
+
+/**
+ * Returns how unlikely it is that `word` is a typo for `candidate`, or Infinity if it is another word.
+ * No dictionary says that "bread" is a word, so the shorter the word, the fewer kinds of edit are accepted.
+ */
 function computeTypoCost(word, candidate) {
   const editCount = distance(word, candidate);
   if (editCount > 2) return Infinity;
   if (collapseDoubles(word) === collapseDoubles(candidate) || isTransposition(word, candidate)) return 1;
-  if (word.length < MIN_LENGTH_FOR_PLAIN_EDIT) return Infinity;
   if (editCount === 1) {
-    // There is no dictionary to say that "bread" is a word, so it must not become "break".
-    if (word.length !== candidate.length || isLikelySubstitution(word, candidate)) return 2;
-    return word.length >= MIN_LENGTH_FOR_ANY_SUBSTITUTION ? 3 : Infinity;
+    if (word.length < candidate.length) return 2;
+    if (word.length > candidate.length) return word.length >= MIN_LENGTH_FOR_EXTRA_LETTER ? 2 : Infinity;
+    if (word.length >= MIN_LENGTH_FOR_LIKELY_EDITS && isLikelySubstitution(word, candidate)) return 2;
+    return word.length >= MIN_LENGTH_FOR_ANY_EDITS ? 3 : Infinity;
   }
-  if (word.length >= MIN_LENGTH_FOR_TWO_EDITS) return 4;
-  const isPhonetic =
-    word.length > MIN_LENGTH_FOR_PLAIN_EDIT &&
-    candidate.length > word.length &&
-    removeVowels(word) === removeVowels(candidate);
-  return isPhonetic ? 4 : Infinity;
+  if (word.length < MIN_LENGTH_FOR_LIKELY_EDITS) return Infinity;
+  const hasOmissions = isSubsequence(word, candidate) && word.at(-1) === candidate.at(-1);
+  const hasOtherVowels =
+    word.length > MIN_LENGTH_FOR_LIKELY_EDITS && removeVowels(word) === removeVowels(candidate);
+  if (hasOmissions || hasOtherVowels) return 4;
+  return word.length > MIN_LENGTH_FOR_ANY_EDITS ? 5 : Infinity;
 }
 
 /** Returns the words of `vocabulary` that `word` is most likely a typo for. */

@@ -2,6 +2,7 @@ import { selectPostings } from '../../../database/chunks.js';
 import { selectVocabulary } from '../../../database/vocabularies.js';
 import { listCompoundSplits } from '../../indexing/terms/compounds.js';
 import { getTerm } from '../../indexing/terms/extractTerms.js';
+import { listSynonymWords } from '../lexicon/synonyms.js';
 import { addAlternative, addSynonyms } from './concepts.js';
 import { findCorrections } from './typos.js';
 import { P } from './P.js';
@@ -34,8 +35,9 @@ async function addRespellings(database, indexes, concepts, languages) {
     manualIds,
     concepts.map((concept) => concept.word[0]),
   );
+  const knownWords = [...vocabulary, ...languages.flatMap(listSynonymWords)];
   for (const concept of concepts) {
-    const corrections = concept.hasSynonyms ? [] : findCorrections(concept.word, vocabulary);
+    const corrections = concept.hasSynonyms ? [] : findCorrections(concept.word, knownWords);
     for (const language of languages) {
       for (const term of corrections.map((correction) => getTerm(correction, language))) {
         addAlternative(concept, term, P.TYPO_STRENGTH);
@@ -52,10 +54,12 @@ async function addRespellings(database, indexes, concepts, languages) {
 /** Returns inverse document frequency scaled to at most 1. The prior keeps it useful for a one-page manual. */
 function computeRarity(matchCount, chunkCount) {
   const smoothedCount = chunkCount + P.PRIOR;
-  return Math.log(smoothedCount / Math.max(matchCount, 1)) / Math.log(smoothedCount);
+  return (
+    P.FLOOR + ((1 - P.FLOOR) * Math.log(smoothedCount / Math.max(matchCount, 1))) / Math.log(smoothedCount)
+  );
 }
 
-function weighConcept(concept, postings, chunkCount) {
+function weighConcept(concept, postings, chunkCount, isSymptom) {
   const found = [...concept.alternatives]
     .map(([phrase, strength]) => ({ phrase, strength, ...postings.get(phrase) }))
     .filter(({ chunkIds }) => chunkIds.length > 0);
@@ -67,7 +71,17 @@ function weighConcept(concept, postings, chunkCount) {
   const rarity = computeRarity(new Set(closestIds).size, chunkCount);
   return {
     ...concept,
-    weight: rarity * (concept.isName ? P.NAME : concept.isOptional ? P.OPTIONAL : 1),
+    weight:
+      rarity *
+      (concept.isName
+        ? P.NAME
+        : concept.isOptional
+          ? P.OPTIONAL
+          : concept.hasSynonyms
+            ? 1
+            : isSymptom
+              ? P.PLAIN_SYMPTOM
+              : P.PLAIN),
     alternatives: found.map((alternative) => ({
       ...alternative,
       // A common synonym of a rare word is weak evidence.
@@ -81,7 +95,7 @@ function weighConcept(concept, postings, chunkCount) {
  * Looks the concepts up in the manuals. Returns them with a `weight`, and with `alternatives` as an array of
  * the phrases that occur: { phrase, strength, value, chunkIds, headingChunkIds }.
  */
-export async function weighConcepts(database, { concepts, indexes, languages }) {
+export async function weighConcepts(database, { concepts, indexes, languages, intent }) {
   const postings = new Map();
   await loadPostings(database, indexes, concepts, postings);
   const occursLiterally = (concept) =>
@@ -94,5 +108,5 @@ export async function weighConcepts(database, { concepts, indexes, languages }) 
     await loadPostings(database, indexes, unknownConcepts, postings);
   }
   const chunkCount = indexes.reduce((sum, index) => sum + index.chunkCount, 0);
-  return concepts.map((concept) => weighConcept(concept, postings, chunkCount));
+  return concepts.map((concept) => weighConcept(concept, postings, chunkCount, intent === 'symptom'));
 }

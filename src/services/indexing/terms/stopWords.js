@@ -6,7 +6,7 @@ const STOP_WORD_TEXTS = {
   en: `a about also am an and any are as at be because been being both but by can could d did do does doing each
     either for from had has have having he her here his how i if im in into is it its itself ive just ll m may me
     might mine must my myself of onto or our please re s shall she should so some such than that the their them
-    then there these they this those to us ve very was we were what whats when where whether which while who
+    thats then there theres these they this those to us ve very was we were what whats when where whether which while who
     whom whose why will with would you your yours yourself`,
   de: `aber als also am an auch auf bei beim bin bis bitte da dabei damit dann darf das dass dem den denn der des die
     dies diese diesem diesen dieser dieses doch du durch dürfen eine einem einen einer eines er es etwas für hab

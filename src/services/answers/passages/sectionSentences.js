@@ -1,0 +1,33 @@
+import { splitBlockSentences } from '../../indexing/terms/indexChunkTerms.js';
+import { createLineMatcher } from '../search/matchTerms.js';
+
+const MAX_LABEL_LENGTH = 30;
+const SENTENCE_PUNCTUATION_PATTERN = /[.!?:。]/;
+
+/** A few unpunctuated words on their own are a label in a figure, which means nothing without the figure. */
+function isFigureLabel({ type, text }) {
+  return type === 'paragraph' && text.length <= MAX_LABEL_LENGTH && !SENTENCE_PUNCTUATION_PATTERN.test(text);
+}
+
+/**
+ * Returns the sentences of consecutive prose chunks as { text, terms, line, block, chunkId, pageNumber }, where
+ * `line` holds the matched concepts. The heading of a subsection is a sentence too.
+ */
+export function listSentences(concepts, chunks) {
+  const matchLine = createLineMatcher(concepts);
+  return chunks.flatMap((chunk, chunkIndex) => {
+    const termLines = chunk.bodyTerms.split('\n');
+    const sentences = chunk.blocks
+      .flatMap((block) => splitBlockSentences(block).map((text) => ({ text, block })))
+      .map((sentence, index) => ({ ...sentence, terms: termLines[index], line: matchLine(termLines[index]) }))
+      .filter(
+        ({ block, line }) =>
+          line.hits.length > 0 || !isFigureLabel(block) || chunk.blocks.every(isFigureLabel),
+      );
+    if (chunkIndex > 0 && chunk.heading && chunk.sectionNumber !== chunks[chunkIndex - 1].sectionNumber) {
+      const block = { type: 'paragraph', text: chunk.heading, box: chunk.blocks[0].box, isSubheading: true };
+      sentences.unshift({ text: chunk.heading, block, terms: '', line: matchLine('') });
+    }
+    return sentences.map((sentence) => ({ ...sentence, chunkId: chunk.id, pageNumber: chunk.pageNumber }));
+  });
+}
