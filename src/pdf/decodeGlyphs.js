@@ -24,7 +24,8 @@ const SYMBOL_CODE_CHARACTER_PATTERN =
 const SPLIT_LIGATURE_PATTERN = /(?<![wWhH]i-?|dé|suf|[Pp]ro(?=fi ))(f[il]) (?=[a-zà-ÿ])/g;
 
 function decodeGlyphIndex(character) {
-  const index = character.charCodeAt(0);
+  // pdf.js has already normalized the micro sign, which is glyph 181.
+  const index = character.replace('\u03bc', '\u00b5').charCodeAt(0);
   if (character === ' ' || index < FIRST_GLYPH_INDEX) return character;
   if (index < FIRST_EXTENDED_GLYPH_INDEX) return String.fromCharCode(index + ASCII_GLYPH_OFFSET);
   return (

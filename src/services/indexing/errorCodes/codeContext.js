@@ -1,9 +1,9 @@
 // Words that show that a text is about faults or about the display, in English, German and French.
 
 export const FAULT_TOPIC_PATTERN =
-  /error|fault(?<!default)|trouble|malfunction|problem|alarm|diagnos|failure|what to do|\bcodes?\b|fehler|störung|was tun|erreur|panne(?!au|l)|défaut(?<!par défaut)|anomalie|problème|dysfonction|que faire/i;
+  /error|fault(?<!default)|trouble|malfunction|problem|alarm|diagnos|failure|what to do|not working|fehler|störung|was tun|erreur|panne(?!au|l)|dépannage|défaut(?<!par défaut)|anomalie|problème|dysfonction|que faire/i;
 export const CODE_TOPIC_PATTERN =
-  /\bcodes?\b|(?:error|fault|alarm)s? (?:mess|num|no\b|displ|indic)|(?:fehler|störungs)-?(?:code|meldung|nummer|anzeige|nr)|messages? d.erreur/i;
+  /^[\d. ]*codes?$|(?:error|fault|alarm|failure|malfunction|trouble|information|display|status|diagnostic|check|service|protection|warning)s? ?(?:codes?|mess|num|no\b|displ|indic)|(?:fehler|störungs|informations|anzeige)-?(?:code|meldung|nummer|anzeige|nr)|(?:codes?|messages?) (?:d.|de )?(?:erreur|information|défaut|panne|alarme)|(?:information|messages?) (?:on|in) the display|(?:hinweise|meldungen) im (?:display|anzeigefeld)|affichage de code/i;
 export const DISPLAY_CUE_PATTERN =
   /display|\bshow(?:s|n|ing)?\b|appear|flash|blink|is lit|lights up|\bcodes?\b|error|message|anzeige|angezeigt|erscheint|leuchtet|\bzeigt|fehler|meldung|affich|appara[iî]|clignot|erreur/i;
 export const FAULT_SYMPTOM_PATTERN =

@@ -3,7 +3,7 @@
 const SEPARATOR = String.raw`(?:\s?[-–:._]\s?|\s)?`;
 // E5, E:15, F.28, i20, Err 3, dE1, 4C2, E0A, and two-part codes such as E:61-03 and F8 E1.
 const LETTER_FIRST_CODE = String.raw`(?:[A-Za-z]{1,3}(?:\s?[-–:._]\s?)?|(?:[A-Z]{1,2}|[Ee][Rr]{1,2}) )\d{1,4}(?:[A-Z]{1,2}\d{0,2}|[a-f]|[-.]\d{1,3}|[ -][A-Z]\d{1,2})?`;
-const DIGIT_FIRST_CODE = String.raw`\d{1,3}-?[A-Z]{1,2}\d?`;
+const DIGIT_FIRST_CODE = String.raw`\d{1,3}-?(?:[A-Z]{1,2}|[cb])\d?`;
 const PREFIXED_LETTER_CODE = String.raw`(?:E[Rr]{1,2}${SEPARATOR}|[EF][-:.])[A-Za-z]{1,2}`;
 
 /** The source of a pattern for codes that hold both letters and digits. It has no capturing group. */
@@ -23,7 +23,7 @@ const DECORATION_PATTERN = /["“”„«»‘’'`*[\]<>]|^[-–\s]+|[-–:.\s]
 const LABEL_PREFIX_PATTERN =
   /^(?:(?:error|fault|alarm|fehler|st[öo]rung|erreur|d[ée]faut)[ -]?(?:code|no\.?|nr\.?)?|code(?: d.erreur| erreur)?)\s*:?\s*(?=\S)/i;
 const LIST_SEPARATOR_PATTERN =
-  /\s*(?:[,;/&|\n()]|\b(?:or|and|oder|und|bzw\.?|ou|et)\s|(?<=\d)ou(?=[A-Z]))\s*/;
+  /\s*(?:[,;/&|\n()]|\b(?:or|and|oder|und|bzw\.?|ou|et)\s|(?<=[A-Z\d])(?:ou|or)(?=[A-Z ]))\s*/;
 const RANGE_PATTERN =
   /^([A-Za-z]{0,3}[-:. ]?)(\d{1,4})\s*(?:[-–~…]|\.{2,3}|to|bis|à)\s*([A-Za-z]{0,3}[-:. ]?)(\d{1,4})$/;
 const CODE_PART_PATTERN = /[A-Z]+|\d+/g;

@@ -22,8 +22,7 @@ function listBlocksInContext(pages) {
         const isIntroduction =
           block.type === 'paragraph' &&
           block.text.length <= MAX_INTRODUCTION_LENGTH &&
-          CODE_TOPIC_PATTERN.test(block.text) &&
-          FAULT_TOPIC_PATTERN.test(block.text.replace(/codes?/gi, ''));
+          CODE_TOPIC_PATTERN.test(block.text);
         if (block.type === 'heading')
           headings = [...headings.filter(({ level }) => level < block.level), block];
         if (block.type === 'heading' || isIntroduction) {
@@ -99,8 +98,7 @@ function isListed({ source, codes, code, sourceBlocks }) {
   return codes.length <= MAX_LISTED_RANGE_SIZE || code === codes[0] || code === getLast(codes);
 }
 
-function createErrorCode(entries) {
-  const selectedEntries = selectEntries(entries);
+function createErrorCode(selectedEntries) {
   const [{ code, source, sourceBlocks }] = selectedEntries;
   const allBlocks = selectedEntries.flatMap((entry) => entry.blocks);
   const uniqueBlocks = allBlocks.filter(
@@ -127,10 +125,10 @@ function createErrorCode(entries) {
 export function extractErrorCodes(structuredPages) {
   const blocks = listBlocksInContext(structuredPages);
   const blockIndexes = new Map(blocks.map((block, index) => [block, index]));
+  const compareByPosition = (first, second) =>
+    blockIndexes.get(first.sourceBlocks[0]) - blockIndexes.get(second.sourceBlocks[0]);
   const tableEntries = listTables(blocks).flatMap(readTableEntries);
-  const entries = [...tableEntries, ...readProseEntries(blocks, tableEntries)].sort(
-    (first, second) => blockIndexes.get(first.sourceBlocks[0]) - blockIndexes.get(second.sourceBlocks[0]),
-  );
+  const entries = [...tableEntries, ...readProseEntries(blocks, tableEntries)].sort(compareByPosition);
 
   const entriesByKey = new Map();
   for (const entry of entries) {
@@ -140,5 +138,8 @@ export function extractErrorCodes(structuredPages) {
       entriesByKey.get(key).push({ ...entry, code });
     }
   }
-  return [...entriesByKey.values()].map(createErrorCode);
+  return [...entriesByKey.values()]
+    .map(selectEntries)
+    .sort(([first], [second]) => compareByPosition(first, second))
+    .map(createErrorCode);
 }

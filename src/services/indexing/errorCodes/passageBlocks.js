@@ -1,14 +1,10 @@
 // Turns the text that explains a code into a meaning and the blocks of its answer.
-import { HAZARD_PATTERN, WARNING_LABEL_PATTERN } from '../structure/vocabulary.js';
+import { splitSentences } from '../splitSentences.js';
+import { HAZARD_PATTERN, LOWER_CASE_START_PATTERN, WARNING_LABEL_PATTERN } from '../structure/vocabulary.js';
 import { EXPLANATION_LABEL_PATTERN } from './codeContext.js';
 
 const MAX_MEANING_LENGTH = 140;
 const STEP_PATTERN = /^(\d{1,2}[.)])\s+(.+)$/;
-const SENTENCE_BREAK_PATTERN = /(?<=[a-zà-ÿ)"”»]{2}[.!?]|\d[.!?])\s+(?=["“„«]?[A-ZÀ-Þ])/;
-
-export function splitSentences(text) {
-  return text.split(SENTENCE_BREAK_PATTERN);
-}
 
 /** Converts the items of a table cell, which are separated by line breaks. */
 export function convertCell(cellText) {
@@ -28,18 +24,25 @@ export function convertBlock({ type, text, marker, cells, isWarning }) {
   return [marker === '•' ? { type: 'bullet', text } : { type: 'step', marker, text }];
 }
 
+/** "Boiler:" above "too hot" is one statement. */
+function joinOpenLabel(blocks) {
+  const [first, second, ...otherBlocks] = blocks;
+  const isOpen = second && first.text.endsWith(':') && LOWER_CASE_START_PATTERN.test(second.text);
+  return isOpen ? [{ ...first, text: `${first.text} ${second.text}` }, ...otherBlocks] : blocks;
+}
+
 /** Takes the first item, or its first sentence, as the meaning. Returns { meaning, blocks }. */
 export function separateMeaning(allBlocks) {
   const startIndex = allBlocks.findIndex(
     ({ text }) => text.replace(EXPLANATION_LABEL_PATTERN, '').trim() !== '',
   );
-  const [first, ...otherBlocks] = allBlocks.slice(Math.max(0, startIndex));
+  const [first, ...otherBlocks] = joinOpenLabel(allBlocks.slice(Math.max(0, startIndex)));
   if (!first || first.type === 'step' || first.type === 'warning')
     return { meaning: null, blocks: allBlocks };
   const [meaning, ...otherSentences] = splitSentences(
     first.text.replace(EXPLANATION_LABEL_PATTERN, '').trim(),
   );
   if (meaning.length > MAX_MEANING_LENGTH) return { meaning: null, blocks: allBlocks };
-  const remainder = otherSentences.length > 0 ? [{ type: 'paragraph', text: otherSentences.join(' ') }] : [];
-  return { meaning, blocks: [...remainder, ...otherBlocks] };
+  const remainder = otherSentences.length > 0 ? [{ type: 'paragraph', text: otherSentences.join('') }] : [];
+  return { meaning: meaning.trim(), blocks: [...remainder, ...otherBlocks] };
 }

@@ -1,4 +1,5 @@
 // Reads the codes that headings, paragraphs and list items explain.
+import { splitSentences } from '../splitSentences.js';
 import {
   DISPLAY_CUE_PATTERN,
   EXPLANATION_LABEL_PATTERN,
@@ -7,13 +8,14 @@ import {
 } from './codeContext.js';
 import { findCodesInText, splitLeadingCodes } from './codesInText.js';
 import { classifyCode, hasErrorPrefix, normalizeCode } from './codeSyntax.js';
-import { convertBlock, splitSentences } from './passageBlocks.js';
+import { convertBlock } from './passageBlocks.js';
 
 const MAX_BODY_LENGTH = 900;
 const MAX_BODY_BLOCK_COUNT = 16;
 const MAX_SERIES_DISTANCE = 8;
 const MAX_TITLE_LENGTH = 70;
 const MAX_MENTION_SENTENCE_COUNT = 4;
+const MAX_CUE_DISTANCE = 55;
 const INDENT_TOLERANCE = 0.004;
 const INLINE_LABEL_PATTERN = /(?<=[.;,]|[a-zà-ÿ]:)\s+(?=[A-Z]{1,3}[-:. ]?\d{1,3}\s?[:=–-]\s)/;
 const POSSIBLE_CODE_PATTERN = /\d|["“„«‘]|[A-Za-z][A-Z]\b/;
@@ -107,12 +109,22 @@ function createEntry(source, codes, text, sourceBlocks) {
   };
 }
 
+function findDisplayedCodes(sentence) {
+  if (!DISPLAY_CUE_PATTERN.test(sentence)) return [];
+  return findCodesInText(sentence).filter((code) => {
+    const index = sentence.indexOf(code);
+    return DISPLAY_CUE_PATTERN.test(
+      sentence.slice(Math.max(0, index - MAX_CUE_DISTANCE), index + MAX_CUE_DISTANCE),
+    );
+  });
+}
+
 /** Returns { codes, explanation } for each sentence that says that a code is displayed. */
 function readMentions(text) {
   if (!DISPLAY_CUE_PATTERN.test(text)) return [];
   const sentences = splitSentences(text).map((sentence) => ({
     sentence,
-    codes: DISPLAY_CUE_PATTERN.test(sentence) ? findCodesInText(sentence) : [],
+    codes: findDisplayedCodes(sentence),
   }));
   return sentences.flatMap(({ codes }, index) => {
     if (codes.length === 0) return [];
@@ -121,7 +133,15 @@ function readMentions(text) {
     const endIndex = following.findIndex(isNeighbor);
     const previous = index > 0 && !sentences.some(isNeighbor) ? [sentences[index - 1]] : [];
     const quoted = [...previous, ...(endIndex === -1 ? following : following.slice(0, endIndex))];
-    return [{ codes, explanation: quoted.map(({ sentence }) => sentence).join(' ') }];
+    return [
+      {
+        codes,
+        explanation: quoted
+          .map(({ sentence }) => sentence)
+          .join('')
+          .trim(),
+      },
+    ];
   });
 }
 

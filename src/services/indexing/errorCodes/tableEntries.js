@@ -27,6 +27,7 @@ const MIN_CODE_SHARE = 0.5;
 const MIN_SYMPTOM_SHARE = 0.5;
 const MAX_SYMPTOM_CELL_LENGTH = 220;
 const MISREAD_CODE_PATTERN = /^([EF][-:.]?)([\dOoIlSZB]{1,3})$/;
+const LIST_CODE_PATTERN = /^.{2,3}$|\d/;
 const ORDINAL_HEADER_PATTERN = /^(?:no|nr|n°|#|item|pos)\.?$/i;
 
 function isDistinctCode(code) {
@@ -38,8 +39,7 @@ function parseCodeCell(text) {
   const codes = parseCodeLabel(text);
   // The lines of a narrow cell are joined with spaces, which also separate its codes.
   const wordCodes = codes.length > 0 ? codes : parseCodeLabel(text.replaceAll(' ', ','));
-  const isList =
-    wordCodes.every(isDistinctCode) && wordCodes.every((code) => code.length <= 3 || /\d/.test(code));
+  const isList = wordCodes.every(isDistinctCode) && wordCodes.every((code) => LIST_CODE_PATTERN.test(code));
   return codes.length > 0 || isList ? wordCodes : [];
 }
 

@@ -1,5 +1,6 @@
 // Reunites what one printed line was split into: list markers, and words spread by justification or icons.
 import { startsWithCode } from '../errorCodes/codeSyntax.js';
+import { splitFusedCells } from './fusedCells.js';
 import {
   compareByCenterY,
   getCenterY,
@@ -155,9 +156,9 @@ function separateMarker(line, lines) {
 
 /** Returns whole lines from top to bottom, each with its list marker in `marker` and not in `text`. */
 export function assembleLines(fragments) {
-  const lines = joinStretchedLines(attachLoneMarkers(fragments));
+  const lines = splitFusedCells(joinStretchedLines(attachLoneMarkers(fragments)));
   return lines
     .map((line) => separateMarker(line, lines))
-    .filter((line) => line.text !== '')
+    .filter((line) => line.text !== '' && line.text !== '•')
     .sort(compareByCenterY);
 }

@@ -1,12 +1,13 @@
-import { compareByCenterY, computeQuantile, overlapsHorizontally } from './geometry.js';
+import { compareByCenterY, computeQuantile, computeShare, overlapsHorizontally } from './geometry.js';
 import { normalizeRecognizedLines } from './recognizedLines.js';
 import { LOWER_CASE_START_PATTERN, SENTENCE_END_PATTERN } from './vocabulary.js';
 
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f-\u009f\ufffd]+/g;
 const CELL_BORDER_PATTERN = /^[|_\s]+|[|_\s]+$/g;
+const MIN_RECOGNIZED_SHARE = 0.5;
 const DEFAULT_LEADING = 1.25;
 const MIN_LEADING = 0.85;
-const MAX_LEADING = 2;
+const MAX_LEADING = 2.6;
 const MAX_LINE_LOOKBACK = 8;
 const MIN_BODY_FONT_SHARE = 0.25;
 const SIZE_STEPS_PER_UNIT = 10;
@@ -22,7 +23,7 @@ function computeUprightEdges({ x, y, width, height }, { width: pageWidth, height
 
 /** Tells whether a layout comes from OCR, which gives no font hints. */
 export function isRecognizedLayout(layout) {
-  return layout.lines.length > 0 && layout.lines[0].font === undefined;
+  return computeShare(layout.lines, (line) => line.font === undefined) > MIN_RECOGNIZED_SHARE;
 }
 
 /** Returns a layout's lines in upright page units, from top to bottom. */
@@ -84,6 +85,6 @@ export function measurePageStyle(lines) {
       .filter(([, share], rank) => rank === 0 || share >= MIN_BODY_FONT_SHARE)
       .map(([font]) => font),
     leading: measureLeading(lines),
-    isRecognized: lines[0].font === null,
+    isRecognized: fonts[0][0] === null,
   };
 }

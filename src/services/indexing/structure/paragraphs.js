@@ -17,6 +17,7 @@ const MIN_SPARE_WIDTH = 1.5;
 const MAX_SIZE_RATIO = 1.1;
 const MAX_SIZE_RATIO_IN_SENTENCE = 1.3;
 const MARGIN_SEARCH_LINE_COUNT = 3;
+const MAX_OPEN_ENDING_LENGTH = 7;
 const OPEN_ENDING_PATTERN =
   /(?:[,/&(-]|\s(?:the|an?|of|to|and|or|in|with|for|de[rnms]?|die|das|eine?[nmrs]?|und|oder|mit|von|zu[mr]?|im|le|la|les|du|une?|et|ou|à))$/;
 const LINE_END_HYPHEN_PATTERN = /([A-Za-zÀ-ÿ]+)[-‐\u00ad]$/;
@@ -33,7 +34,7 @@ export function measureExtraGap(above, below, style) {
 
 export function continuesSentence(above, below) {
   if (below.marker !== null || SENTENCE_END_PATTERN.test(above.text)) return false;
-  if (OPEN_ENDING_PATTERN.test(above.text)) return true;
+  if (OPEN_ENDING_PATTERN.test(above.text.slice(-MAX_OPEN_ENDING_LENGTH))) return true;
   return LOWER_CASE_START_PATTERN.test(below.text) && !isCodeLine(below.text) && !startsWithCode(below.text);
 }
 

@@ -5,13 +5,15 @@ const MAX_SKEW_SLOPE = 0.09;
 const SKEW_SLOPE_STEP = 0.003;
 const MIN_SKEW_LINE_COUNT = 5;
 const EDGE_TOLERANCE = 0.3;
-const MIN_HEIGHT_SHARE = 0.3;
 
 // A box's height depends on the letters in it, so a size counts as different only if its width agrees.
 const MIN_LARGER_RATIO = 1.15;
 const MAX_SMALLER_RATIO = 0.8;
 const MIN_MEASURABLE_LENGTH = 4;
 const MIN_BODY_LINE_LENGTH = 15;
+const MISREAD_BULLET_PATTERN = /^(?:[+.°¢©®=~emox]|[*»:3]k|[I[D]?>) (?=[A-ZÀ-Þ][a-zà-ÿ'’])|^[+.°¢©®]$/;
+const MISREAD_SIGN_PATTERN =
+  /^\S{1,3} (?=(?:WARNING|CAUTION|DANGER|WARNUNG|VORSICHT|ACHTUNG|AVERTISSEMENT|ATTENTION|NOTE|HINWEIS)\b)/;
 const CAPITAL_PATTERN = /[A-ZÀ-Þ]/g;
 const CAPITAL_EXTRA_WIDTH = 0.35;
 
@@ -49,8 +51,12 @@ function estimateSkewSlope(lines) {
 function removeSkew(line, slope) {
   const shiftX = slope * getCenterY(line);
   const centerY = getCenterY(line) - (slope * (line.left + line.right)) / 2;
-  const size = Math.max(MIN_HEIGHT_SHARE * line.size, line.size - Math.abs(slope) * (line.right - line.left));
-  return { ...resizeLine(line, centerY, size), left: line.left + shiftX, right: line.right + shiftX };
+  return {
+    ...resizeLine(line, centerY, line.size),
+    font: null,
+    left: line.left + shiftX,
+    right: line.right + shiftX,
+  };
 }
 
 function resizeLine(line, centerY, size) {
@@ -73,9 +79,14 @@ function estimateSizeRatio(line, bodyHeight, bodyCharacterWidth) {
   return Math.max(heightRatio, widthRatio) <= MAX_SMALLER_RATIO ? Math.max(heightRatio, widthRatio) : 1;
 }
 
+/** OCR reads bullets and warning signs as stray characters. */
+function repairMarks(text) {
+  return text.replace(MISREAD_SIGN_PATTERN, '').replace(MISREAD_BULLET_PATTERN, '• ').trim();
+}
+
 export function normalizeRecognizedLines(skewedLines) {
   const slope = estimateSkewSlope(skewedLines);
-  const lines = skewedLines.map((line) => removeSkew(line, slope));
+  const lines = skewedLines.map((line) => ({ ...removeSkew(line, slope), text: repairMarks(line.text) }));
   const longLines = lines.filter((line) => line.text.length >= MIN_BODY_LINE_LENGTH);
   const bodyLines = longLines.length > 0 ? longLines : lines;
   const bodyHeight = computeQuantile(

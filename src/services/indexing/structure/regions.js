@@ -1,5 +1,12 @@
 // Divides a page into regions in reading order: { lines } for one column of text, or { rows } for a table.
-import { compareByCenterY, getLast, groupIntoLevels, isOnSameLevel, measureBounds } from './geometry.js';
+import {
+  compareByCenterY,
+  getCenterY,
+  getLast,
+  groupIntoLevels,
+  isOnSameLevel,
+  measureBounds,
+} from './geometry.js';
 import { findGutterRun, splitAtCrossedGutters, splitAtGutters } from './gutters.js';
 import { groupColumns } from './tableColumns.js';
 import { splitIntoRows } from './tableRows.js';
@@ -64,11 +71,25 @@ function splitColumns(lines, style) {
   return groups.flatMap((group) => splitIntoRegions(group.flat().sort(compareByCenterY), style));
 }
 
+/** A short line above or below a table hides its first gutter but not the others. This leaves that line out. */
+function narrowRun(lines, run, size) {
+  const [firstColumn, ...otherColumns] = splitAtGutters(lines.slice(run.start, run.end), size);
+  const innerRun = findGutterRun(firstColumn, size);
+  if (!innerRun) return run;
+  const above = firstColumn[innerRun.start - 1];
+  const below = firstColumn[innerRun.end];
+  const start = above ? lines.indexOf(above) + 1 : run.start;
+  const end = below ? lines.indexOf(below) : run.end;
+  const { top, bottom } = measureBounds(otherColumns.flat());
+  return (!above || getCenterY(above) < top) && (!below || getCenterY(below) > bottom) ? { start, end } : run;
+}
+
 /** Splits `lines`, sorted from top to bottom, at the main gutter, and then each part in the same way. */
 export function splitIntoRegions(lines, style) {
   if (lines.length === 0) return [];
-  const run = findGutterRun(lines, style.bodySize);
-  if (!run) return [{ lines }];
+  const gutterRun = findGutterRun(lines, style.bodySize);
+  if (!gutterRun) return [{ lines }];
+  const run = narrowRun(lines, gutterRun, style.bodySize);
   return [
     ...splitIntoRegions(lines.slice(0, run.start), style),
     ...splitColumns(lines.slice(run.start, run.end), style),

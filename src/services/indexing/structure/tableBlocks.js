@@ -24,7 +24,10 @@ function readCellText(lines, rightMargin, style) {
 function hasHeaderWords({ cells }) {
   const texts = cells.filter(Boolean).map((text) => text.replaceAll('\n', ' '));
   const headerCount = texts.filter(isColumnHeaderText).length;
-  return headerCount >= Math.max(2, MIN_HEADER_WORD_SHARE * texts.length) && !texts.some(isCodeLine);
+  return (
+    headerCount >= Math.max(2, MIN_HEADER_WORD_SHARE * texts.length) &&
+    !texts.some((text) => isCodeLine(text) || text.length > MAX_HEADER_CELL_LENGTH)
+  );
 }
 
 /** A first row without header words is a header if its font, or its lack of numbers, sets it apart. */

@@ -1,36 +1,59 @@
 // Decides which neighbouring columns form a table, and which are independent columns of text.
-import { isCodeLine } from '../errorCodes/codeSyntax.js';
-import { computeQuantile, computeShare, getCenterY, getLast, measureBounds } from './geometry.js';
+import { isCodeLine, isLikelyNonCode } from '../errorCodes/codeSyntax.js';
+import {
+  computeQuantile,
+  computeShare,
+  getCenterY,
+  getLast,
+  measureBounds,
+  splitIntoGroups,
+} from './geometry.js';
 import { groupIntoParagraphs } from './paragraphs.js';
-import { isColumnHeaderText, REMEDY_HEADER_PATTERN } from './vocabulary.js';
+import { CODE_HEADER_PATTERN, isColumnHeaderText, REMEDY_HEADER_PATTERN } from './vocabulary.js';
 
 const ALIGNMENT_TOLERANCE = 0.35;
 const MIN_CODE_SHARE = 0.5;
+const NUMBER_PATTERN = /^\d{1,5}$/;
 const MIN_PROSE_LINE_LENGTH = 28;
 const MIN_PROSE_WIDTH_RATIO = 0.7;
-const MIN_LABEL_WIDTH_RATIO = 0.75;
+
 const MAX_CELL_PARAGRAPH_COUNT = 14;
+const MAX_ENCLOSED_LINE_SHARE = 0.4;
+const MAX_LINE_COUNT_RATIO = 5;
+const MAX_HEADER_OFFSET = 3;
 const MIN_ROW_COUNT = 2;
 const MIN_PROSE_ROW_COUNT = 4;
 const MIN_ALTERNATION_COUNT = 3;
-const MIN_ALIGNED_SHARES = { drawnByRow: 0.5, unknownOrder: 0.65, drawnByColumn: 0.8, prose: 0.85 };
+const MIN_ALIGNED_SHARES = {
+  besideCodes: 0.4,
+  drawnByRow: 0.5,
+  unknownOrder: 0.65,
+  drawnByColumn: 0.8,
+  prose: 0.85,
+};
 
-export function isCodeColumn(lines) {
-  return (
-    computeShare(lines, (line) => isCodeLine(line.text) || isColumnHeaderText(line.text)) > MIN_CODE_SHARE &&
-    lines.some((line) => isCodeLine(line.text))
+/** Returns the lines that are codes if they make up most of a column, or else []. Numbers need a header. */
+export function listCodeLines(lines) {
+  const hasCodeHeader = lines.some(({ text }) => isColumnHeaderText(text) && CODE_HEADER_PATTERN.test(text));
+  const bodyLines = lines.filter(({ text }) => !isColumnHeaderText(text));
+  const codeLines = bodyLines.filter(
+    ({ text }) =>
+      (isCodeLine(text) && !isLikelyNonCode(text)) || (hasCodeHeader && NUMBER_PATTERN.test(text)),
   );
+  return codeLines.length >= MIN_CODE_SHARE * bodyLines.length ? codeLines : [];
 }
 
 function describeColumn(lines, style) {
   const bounds = measureBounds(lines);
+  const codeLines = listCodeLines(lines);
   return {
     lines,
     ...bounds,
     width: bounds.right - bounds.left,
     paragraphs: groupIntoParagraphs(lines, style).map(measureBounds),
     headerLines: lines.filter((line) => line.marker === null && isColumnHeaderText(line.text)),
-    hasCodes: isCodeColumn(lines),
+    codeLines,
+    hasCodes: codeLines.length > 0,
     isProse:
       computeQuantile(
         lines.map((line) => line.text.length),
@@ -51,16 +74,17 @@ function hasCenteredPartner(cell, paragraphs, { minTop, maxBottom }, tolerance) 
   );
 }
 
-/** Counts the paragraphs of `column` that are beside `other`, and those of them that line up with it as cells do. */
-function countAlignedParagraphs(column, other, size) {
+/** Counts the `cells` (bounds) that are beside the column `other`, and those of them that line up with it. */
+function countAlignedCells(cells, other, size) {
   const tolerance = ALIGNMENT_TOLERANCE * size;
-  let [besideCount, alignedCount] = [0, 0];
-  column.paragraphs.forEach((cell, index) => {
+  let besideCount = 0;
+  let alignedCount = 0;
+  cells.forEach((cell, index) => {
     if (cell.bottom <= other.top || cell.top >= other.bottom) return;
     besideCount += 1;
     const limits = {
-      minTop: column.paragraphs[index - 1]?.bottom ?? -Infinity,
-      maxBottom: column.paragraphs[index + 1]?.top ?? Infinity,
+      minTop: cells[index - 1]?.bottom ?? -Infinity,
+      maxBottom: cells[index + 1]?.top ?? Infinity,
     };
     const isTopAligned = other.paragraphs.some(({ top }) => Math.abs(top - cell.top) <= tolerance);
     if (isTopAligned || hasCenteredPartner(cell, other.paragraphs, limits, tolerance)) alignedCount += 1;
@@ -97,17 +121,27 @@ function areRowsAligned(left, right, style) {
     left.isProse && right.isProse && widthRatio >= MIN_PROSE_WIDTH_RATIO && order !== 'drawnByRow';
   const minShare = MIN_ALIGNED_SHARES[isProsePair ? 'prose' : order];
   const minCount = isProsePair || order === 'drawnByColumn' ? MIN_PROSE_ROW_COUNT : MIN_ROW_COUNT;
-  const { alignedCount, alignedShare } = countAlignedParagraphs(left, right, style.bodySize);
-  if (left.hasCodes && !right.hasCodes && right.width > left.width)
-    return alignedShare >= MIN_ALIGNED_SHARES.drawnByRow;
-  if (
-    right.hasCodes &&
-    right.lines.length >= MIN_ROW_COUNT &&
-    left.width > right.width / MIN_LABEL_WIDTH_RATIO
-  ) {
-    if (alignedShare >= MIN_ALIGNED_SHARES.drawnByRow) return true;
-  }
+  const { alignedCount, alignedShare } = countAlignedCells(left.paragraphs, right, style.bodySize);
   return alignedCount >= minCount && alignedShare >= minShare;
+}
+
+/** A code next to text is seldom chance, so less evidence is needed than between two columns of text. */
+function areCodesAligned(table, column, style) {
+  const previous = getLast(table);
+  if (column.hasCodes && column.codeLines.length >= MIN_ROW_COUNT && column.width < previous.width) {
+    return (
+      countAlignedCells(column.codeLines, previous, style.bodySize).alignedShare >=
+      MIN_ALIGNED_SHARES.drawnByColumn
+    );
+  }
+  const codeColumn = table.find(({ hasCodes }) => hasCodes);
+  if (!codeColumn || column.hasCodes || column.width < codeColumn.width / 2) return false;
+  const { alignedCount, alignedShare } = countAlignedCells(codeColumn.codeLines, column, style.bodySize);
+  if (codeColumn === previous && table.length === 1) return alignedShare >= MIN_ALIGNED_SHARES.besideCodes;
+  const isWithinTable =
+    column.lines.length <= MAX_LINE_COUNT_RATIO * previous.lines.length &&
+    column.top > measureBounds(table).top - MAX_HEADER_OFFSET * style.bodySize;
+  return isWithinTable && alignedCount >= MIN_ROW_COUNT && alignedShare >= MIN_ALIGNED_SHARES.drawnByColumn;
 }
 
 function startsSecondTable(table, column) {
@@ -123,7 +157,7 @@ function startsSecondTable(table, column) {
 function extendsTable(table, column, style) {
   if (startsSecondTable(table, column)) return false;
   if (table.some((other) => findSharedHeader(other, column))) return true;
-  if (areRowsAligned(table[0], column, style)) return true;
+  if (areCodesAligned(table, column, style) || areRowsAligned(table[0], column, style)) return true;
   if (table.length === 1) return false;
   // A sparse column of a table that is already established needs only its own cells to line up.
   const isSparse = !column.isProse && column.lines.every((line) => line.top < measureBounds(table).bottom);
@@ -134,12 +168,25 @@ function extendsTable(table, column, style) {
   return (isSparse && isBesideCells) || areRowsAligned(getLast(table), column, style);
 }
 
+/** A column belongs to the table on its left if it is nearly empty, or the codes of both follow it. */
+function isEnclosedColumn(table, column, nextColumn, style) {
+  return (
+    nextColumn !== undefined &&
+    (nextColumn.hasCodes
+      ? areCodesAligned(table, nextColumn, style) && areCodesAligned([column], nextColumn, style)
+      : column.lines.length <= MAX_ENCLOSED_LINE_SHARE * nextColumn.lines.length &&
+        !nextColumn.isProse &&
+        extendsTable(table, nextColumn, style))
+  );
+}
+
 /** Groups columns (arrays of lines), from left to right. A group of several columns is a table. */
-export function groupColumns(columns, style) {
-  const groups = [];
-  for (const column of columns.map((lines) => describeColumn(lines, style))) {
-    if (groups.length > 0 && extendsTable(getLast(groups), column, style)) getLast(groups).push(column);
-    else groups.push([column]);
-  }
+export function groupColumns(columnLines, style) {
+  const columns = columnLines.map((lines) => describeColumn(lines, style));
+  let index = 0;
+  const groups = splitIntoGroups(columns, (column, table) => {
+    index += 1;
+    return !extendsTable(table, column, style) && !isEnclosedColumn(table, column, columns[index + 1], style);
+  });
   return groups.map((group) => group.map((column) => column.lines));
 }

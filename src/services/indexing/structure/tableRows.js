@@ -2,9 +2,10 @@
 // dynamic programming picks the cuts that fall in wide gaps, split no sentence and leave cells aligned.
 import { isCodeLine } from '../errorCodes/codeSyntax.js';
 import { compareByCenterY, computeQuantile, getCenterY, getLast, splitIntoGroups } from './geometry.js';
+import { resolveMergedCells } from './mergedCells.js';
 import { continuesSentence, measureExtraGap } from './paragraphs.js';
-import { isCodeColumn } from './tableColumns.js';
-import { SENTENCE_END_PATTERN } from './vocabulary.js';
+import { listCodeLines } from './tableColumns.js';
+import { isColumnHeaderText, SENTENCE_END_PATTERN } from './vocabulary.js';
 
 // Distances are in font sizes.
 const LEVEL_TOLERANCE = 0.3;
@@ -18,12 +19,15 @@ const MAX_WRAP_GAP = 0.5;
 const MAX_ROW_LEVEL_COUNT = 60;
 const MIN_PADDED_SHARE = 0.25;
 const MIN_DRAWN_ROW_COUNT = 2;
+const VALUE_PATTERN = /^(?:[A-Za-z.]{1,7} )?\d.{0,24}$/;
 const SCORES = {
   gap: 1.5,
   keyGap: 2,
   drawnRowStart: 3,
   drawnAcross: -1,
-  newKey: 0.6,
+  newKey: 0.8,
+  headerEnd: 2,
+  newValue: 2.5,
   unpaddedCut: -1.6,
   splitKeySentence: -4,
   splitSentence: -2,
@@ -36,7 +40,7 @@ const SCORES = {
 
 /** The key column has one cell in every row: the codes if there are any, and otherwise the first full column. */
 function findKeyColumnIndex(columns) {
-  const codeIndex = columns.findIndex((lines) => lines.length > 1 && isCodeColumn(lines));
+  const codeIndex = columns.findIndex((lines) => lines.length > 1 && listCodeLines(lines).length > 0);
   return codeIndex !== -1
     ? codeIndex
     : Math.max(
@@ -64,9 +68,19 @@ function scoreKeyBreak(above, below, style) {
   return isNewKey ? SCORES.newKey : SCORES.newKey / 2;
 }
 
+function endsHeader(level, above, below) {
+  const isHeader = (line) => line.marker === null && isColumnHeaderText(line.text);
+  return (
+    isHeader(above) &&
+    !continuesSentence(above, below) &&
+    level.filter(({ line }) => isHeader(line)).length > 1
+  );
+}
+
 function scoreCellBreak(above, below, style) {
-  const isWrap = measureExtraGap(above, below, style) <= MAX_WRAP_GAP && continuesSentence(above, below);
-  return isWrap ? SCORES.splitSentence : 0;
+  if (measureExtraGap(above, below, style) <= MAX_WRAP_GAP && continuesSentence(above, below))
+    return SCORES.splitSentence;
+  return VALUE_PATTERN.test(above.text) && VALUE_PATTERN.test(below.text) ? SCORES.newValue : 0;
 }
 
 /**
@@ -106,7 +120,10 @@ function scoreCuts(levels, keyIndex, style) {
     for (const { line, columnIndex } of level) {
       const last = lastEntries[columnIndex];
       if (last && last.levelIndex < levelIndex) {
-        const score = (columnIndex === keyIndex ? scoreKeyBreak : scoreCellBreak)(last.line, line, style);
+        const scoreBreak = columnIndex === keyIndex ? scoreKeyBreak : scoreCellBreak;
+        const score =
+          scoreBreak(last.line, line, style) +
+          (endsHeader(levels[last.levelIndex], last.line, line) ? SCORES.headerEnd : 0);
         for (let cut = last.levelIndex + 1; cut <= levelIndex; cut += 1) scores[cut] += score;
       }
       lastEntries[columnIndex] = { line, levelIndex };
@@ -179,21 +196,6 @@ function findRowStarts(levels, keyIndex, style) {
   return centered.score > topAligned.score ? centered.starts : topAligned.starts;
 }
 
-/** Gives a cell whose sentence runs on into the next rows to all of those rows: it is merged across them. */
-function shareMergedCells(rows, keyIndex, style) {
-  for (let columnIndex = keyIndex + 1; columnIndex < rows[0].length; columnIndex += 1) {
-    const spans = splitIntoGroups(rows, (row, span) => {
-      const [above, below] = [getLast(getLast(span)[columnIndex]), row[columnIndex][0]];
-      if (!above || !below) return true;
-      return measureExtraGap(above, below, style) > MIN_PADDING || !continuesSentence(above, below);
-    });
-    for (const span of spans) {
-      const lines = span.flatMap((row) => row[columnIndex]);
-      for (const row of span) row[columnIndex] = lines;
-    }
-  }
-}
-
 /** Returns the rows of a table, each as one array of lines for every column. */
 export function splitIntoRows(columns, style) {
   const keyIndex = findKeyColumnIndex(columns);
@@ -205,6 +207,5 @@ export function splitIntoRows(columns, style) {
       cells[columnIndex].push(line);
     return cells;
   });
-  shareMergedCells(rows, keyIndex, style);
-  return rows;
+  return resolveMergedCells(rows, keyIndex, style);
 }
