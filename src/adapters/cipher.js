@@ -3,6 +3,11 @@ const HASH = 'sha256';
 const KEY_BYTES = 32;
 const TAG_BYTES = 16;
 
+// Expo's native modules identify a typed array by its constructor's name, so they do not accept a Buffer.
+function toUint8Array(buffer) {
+  return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength);
+}
+
 /**
  * Returns the backup cipher over a module with the API of node:crypto: react-native-quick-crypto on the phone,
  * and node:crypto itself in scripts and tests.
@@ -30,7 +35,7 @@ export function createCipher(crypto) {
       const ciphertext = cipher.update(plaintext);
       // GCM is a stream mode, so final() returns no bytes.
       cipher.final();
-      return { ciphertext, tag: cipher.getAuthTag() };
+      return { ciphertext: toUint8Array(ciphertext), tag: toUint8Array(cipher.getAuthTag()) };
     },
 
     /** Returns the plaintext, or null if authentication fails. */
@@ -46,7 +51,7 @@ export function createCipher(crypto) {
       } catch {
         return null;
       }
-      return plaintext;
+      return toUint8Array(plaintext);
     },
   };
 }

@@ -26,7 +26,7 @@ export function BackupBanner() {
   return (
     <GradientBanner>
       <View style={styles.status}>
-        <IconTile icon="cloud-lock-outline" tone="banner" />
+        <IconTile icon="cloud-lock-outline" tone="onBanner" />
         <View style={styles.texts}>
           <StyledText variant="section" color="onAccent">
             {title}

@@ -61,7 +61,7 @@ export function UnlockStep({ header, file, onUnlocked, onPickAgain }) {
       <Button
         label={t('restore.pickAgain')}
         variant="text"
-        disabled={unlocking.isRunning}
+        isDisabled={unlocking.isRunning}
         onPress={onPickAgain}
       />
     </Screen>
