@@ -7,6 +7,7 @@ import { RowCard } from '../../components/common/Card.js';
 import { GradientBanner } from '../../components/common/GradientBanner.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { ListRow } from '../../components/common/ListRow.js';
+import { Notice } from '../../components/common/Notice.js';
 import { Screen } from '../../components/common/Screen.js';
 import { StackHeader } from '../../components/common/ScreenHeader.js';
 import { StyledText } from '../../components/common/StyledText.js';
@@ -27,6 +28,7 @@ import { describeState, formatReminderTitle } from './reminderLabels.js';
 import { useReminder } from './reminderQueries.js';
 import { TaskHistory } from './TaskHistory.js';
 import { useReminderActions } from './useReminderActions.js';
+import { useSingleTapAction } from './useSingleTapAction.js';
 import { WarrantyCard } from './WarrantyCard.js';
 
 function ReminderBanner({ reminder }) {
@@ -71,6 +73,7 @@ function ReminderBanner({ reminder }) {
 function ReminderContent({ reminder }) {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
+  const today = useToday();
   const { openInstructions } = useReminderActions();
   const { productId, productName, manualId } = reminder;
   const { data: product } = useServiceQuery(getProduct, [productId], { topics: ['products'] });
@@ -96,6 +99,13 @@ function ReminderContent({ reminder }) {
           />
         )}
       </RowCard>
+      {!isTask && reminder.warrantyEndDate >= today && (
+        <Notice
+          icon="lightbulb-on-outline"
+          title={t('warranty.tipTitle')}
+          message={t('warranty.tipMessage')}
+        />
+      )}
       {manualId && <ManualQuote source={reminder} onPress={() => openInstructions(reminder)} />}
       {isTask && <TaskHistory task={reminder} />}
     </>
@@ -110,10 +120,9 @@ export function ReminderDetailScreen({ navigation, route }) {
   const reminder = query.data;
   const isTask = reminder?.kind === 'maintenance';
 
-  const deletion = useAction(async () => {
-    const change = await deleteMaintenanceTask(context, reminderId);
+  const deleteTask = useSingleTapAction(async () => {
     navigation.goBack();
-    showChangeToast(context, 'delete', change);
+    showChangeToast(context, 'delete', await deleteMaintenanceTask(context, reminderId));
   });
 
   function openEditForm() {
@@ -124,9 +133,7 @@ export function ReminderDetailScreen({ navigation, route }) {
   const header = (
     <StackHeader>
       {reminder && <IconButton icon="pencil-outline" label={t('actions.edit')} onPress={openEditForm} />}
-      {isTask && (
-        <IconButton icon="trash-can-outline" label={t('actions.deleteTask')} onPress={deletion.run} />
-      )}
+      {isTask && <IconButton icon="trash-can-outline" label={t('actions.deleteTask')} onPress={deleteTask} />}
     </StackHeader>
   );
   return (

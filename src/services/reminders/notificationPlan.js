@@ -1,8 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
+import { formatIsoDate } from '../dates.js';
 import { addCalendarDays, countDaysBetween, SNOOZE_DAYS, WARRANTY_NOTICE_DAYS } from './schedule.js';
 
 // iOS drops pending notifications beyond 64.
-export const MAX_SCHEDULED_NOTIFICATIONS = 60;
+const MAX_SCHEDULED_NOTIFICATIONS = 60;
 const LOCAL_FIRE_TIME = '09:00';
 const FOLLOW_UP_DAYS = 7;
 
@@ -17,12 +18,21 @@ function computeNotificationDates({ kind, dueDate, warrantyEndDate, snoozeDate }
 }
 
 function listOccurrences(reminder) {
-  return Object.entries(computeNotificationDates(reminder)).map(([type, date]) => ({
-    reminder,
-    type,
-    date,
-    fireTime: parseISO(`${date}T${LOCAL_FIRE_TIME}`).getTime(),
-  }));
+  return Object.entries(computeNotificationDates(reminder)).map(([type, date]) => ({ reminder, type, date }));
+}
+
+function computeFireTime(date) {
+  return parseISO(`${date}T${LOCAL_FIRE_TIME}`).getTime();
+}
+
+/** Returns the first date whose fire time is after `currentTime`. */
+function computeFirstFireDate(currentTime) {
+  const today = formatIsoDate(currentTime);
+  return computeFireTime(today) > currentTime.getTime() ? today : addCalendarDays(today, 1);
+}
+
+function compareDates(first, second) {
+  return Number(first.date > second.date) - Number(first.date < second.date);
 }
 
 function createMessage({ reminder, type, date }, translateMessage) {
@@ -40,21 +50,21 @@ function createMessage({ reminder, type, date }, translateMessage) {
 }
 
 function createReminderNotification(occurrence, translateMessage) {
-  const { reminder, type, fireTime } = occurrence;
+  const { reminder, type, date } = occurrence;
   return {
     id: `${reminder.id}:${type}`,
     ...createMessage(occurrence, translateMessage),
-    fireTime,
+    fireTime: computeFireTime(date),
     reminder: { id: reminder.id, dueDate: reminder.dueDate },
   };
 }
 
-function createOverflowNotification({ fireTime }, translateMessage) {
+function createOverflowNotification({ date }, translateMessage) {
   return {
     id: 'overflow',
     title: translateMessage('reminders:notification.overflow.title'),
     body: translateMessage('reminders:notification.overflow.body'),
-    fireTime,
+    fireTime: computeFireTime(date),
     reminder: null,
   };
 }
@@ -65,10 +75,11 @@ function createOverflowNotification({ fireTime }, translateMessage) {
  * If more exist than the limit, the last one asks the user to open the app, which schedules the next ones.
  */
 export function planNotifications(openReminders, currentTime, translateMessage) {
+  const firstFireDate = computeFirstFireDate(currentTime);
   const occurrences = openReminders
     .flatMap(listOccurrences)
-    .filter((occurrence) => occurrence.fireTime > currentTime.getTime())
-    .sort((first, second) => first.fireTime - second.fireTime);
+    .filter((occurrence) => occurrence.date >= firstFireDate)
+    .sort(compareDates);
   const overflowIndex =
     occurrences.length > MAX_SCHEDULED_NOTIFICATIONS ? MAX_SCHEDULED_NOTIFICATIONS - 1 : -1;
   return occurrences

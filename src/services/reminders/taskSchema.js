@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { normalizeDigits } from '../foldText.js';
 import { productSchema } from '../products/productSchema.js';
 
-export const MAX_INTERVAL_DAYS = 730;
+const MAX_INTERVAL_DAYS = 730;
 export const INTERVAL_PRESETS = { weekly: 7, monthly: 30, quarterly: 90, yearly: 365 };
 
 const DIGITS_PATTERN = /^\d+$/;

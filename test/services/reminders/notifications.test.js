@@ -70,6 +70,13 @@ describe('a task', () => {
     expect(await listFinalFireTimes()).toEqual(['2025-07-04 09:00', '2025-07-11 09:00']);
   });
 
+  test('that is due today notifies today if it is before 09:00', async () => {
+    context.clock.getCurrentTime = () => new Date(2025, 3, 5, 8, 59);
+    await addFilterTask(context, { lastDone: '2025-01-05' });
+
+    expect(await listFinalFireTimes()).toEqual(['2025-04-05 09:00', '2025-04-12 09:00']);
+  });
+
   test('that is due today gives no notification for 09:00 once that has passed', async () => {
     await addFilterTask(context, { lastDone: '2025-01-05' });
 

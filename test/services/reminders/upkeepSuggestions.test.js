@@ -10,8 +10,9 @@ import {
   listUpkeepSuggestions,
   reopenSuggestion,
 } from '../../../src/services/reminders/upkeep/upkeepSuggestions.js';
+import { backUpToDrive, restoreBytes } from '../../support/backupFixtures.js';
 import { addFilterTask } from '../../support/reminderFixtures.js';
-import { openTestLibrary } from '../../support/testLibrary.js';
+import { openTestLibrary, restartTestLibrary } from '../../support/testLibrary.js';
 import { addReadyManual } from '../../support/testManuals.js';
 
 const PAGES = ['Load the baskets and close the door.', 'Clean the filter once a month.'];
@@ -51,6 +52,18 @@ test.each([
   await buildManualIndex(context, manual.id);
 
   expect(await listUpkeepSuggestions(context, productId)).toEqual([]);
+});
+
+test('a dismissed suggestion stays hidden after a restore, and the others return', async () => {
+  await addReadyManual(context, { productId, pages: ['Descale the boiler every 3 months.'] });
+  await dismissSuggestion(context, suggestion);
+  await restoreBytes(context, await backUpToDrive(context));
+  const restoredContext = await restartTestLibrary(context);
+  await restoredContext.manualQueue.waitUntilIdle();
+
+  expect(await listUpkeepSuggestions(restoredContext, productId)).toMatchObject([
+    { title: 'Descale the boiler' },
+  ]);
 });
 
 test('undoing an addition deletes the task and offers the suggestion again', async () => {

@@ -1,5 +1,5 @@
 // \b treats accented letters as word boundaries, and \p{L} is slow on Hermes.
-export const LETTER = '[a-zà-öø-ÿœ]';
+const LETTER = '[a-zà-öø-ÿœ]';
 
 /** Returns a case-insensitive pattern that matches any of `alternatives` (regex sources) as whole words. */
 export function createWordPattern(...alternatives) {
