@@ -1,5 +1,6 @@
 import { AppError } from '../errors.js';
 import { assertFileSize } from './limits.js';
+import { isJpegTruncated } from './truncatedJpeg.js';
 
 // Mail programs and web servers leave bytes before a PDF's header and after its end marker.
 const HEAD_BYTES = 16 * 1024;
@@ -24,6 +25,10 @@ async function assertEndMarker(fileStore, path, byteLength, endPattern) {
   throw new AppError('FILE_TRUNCATED', `the last ${tailLength} bytes of ${path} do not match ${endPattern}`);
 }
 
+export async function findPdfHeaderOffset({ fileStore }, path) {
+  return (await readLatin1Text(fileStore, path, 0, HEAD_BYTES)).indexOf(PDF_HEADER);
+}
+
 /** Returns 'pdf' or 'image' from the file's signature. Throws for an empty, oversized, cut or other file. */
 export async function detectFileType({ fileStore }, path) {
   const byteLength = await fileStore.getFileSize(path);
@@ -31,7 +36,11 @@ export async function detectFileType({ fileStore }, path) {
   assertFileSize(byteLength);
 
   const head = await readLatin1Text(fileStore, path, 0, Math.min(HEAD_BYTES, byteLength));
-  if (head.startsWith(JPEG_SIGNATURE) || HEIF_OR_WEBP_PATTERN.test(head)) return 'image';
+  if (HEIF_OR_WEBP_PATTERN.test(head)) return 'image';
+  if (head.startsWith(JPEG_SIGNATURE)) {
+    if (!(await isJpegTruncated(fileStore, path, byteLength))) return 'image';
+    throw new AppError('FILE_TRUNCATED', `${path} has no JPEG end marker`);
+  }
   if (head.startsWith(PNG_SIGNATURE)) {
     await assertEndMarker(fileStore, path, byteLength, PNG_END_PATTERN);
     return 'image';

@@ -2,9 +2,13 @@ import { insertManualPages } from '../../database/manualPages.js';
 import { AppError } from '../errors.js';
 import { deleteLibraryFiles } from '../library/libraryFiles.js';
 import { createLibraryFilePath, resolveLibraryPath } from '../library/paths.js';
-import { detectFileType } from './fileType.js';
+import { detectFileType, findPdfHeaderOffset } from './fileType.js';
 import { storeImage } from './images.js';
 import { MAX_PDF_PAGE_COUNT } from './limits.js';
+
+// The phones' native PDF viewers look for the header only in the first kilobyte.
+const MAX_PDF_HEADER_OFFSET = 1000;
+const COPY_CHUNK_BYTES = 1024 * 1024;
 
 export function insertPhotoPages({ idGenerator }, transaction, { manualId, firstPageNumber, imagePaths }) {
   const pages = imagePaths.map((imagePath, index) => ({
@@ -25,11 +29,22 @@ async function countPdfPages({ pdfReader }, path) {
   );
 }
 
+/** Moves a PDF, or copies it from its header on if too many bytes precede that. */
+async function transferPdf(context, sourcePath, path) {
+  const { fileStore } = context;
+  const headerOffset = await findPdfHeaderOffset(context, sourcePath);
+  if (headerOffset <= MAX_PDF_HEADER_OFFSET) return fileStore.moveFile(sourcePath, path);
+  const byteLength = await fileStore.getFileSize(sourcePath);
+  for (let offset = headerOffset; offset < byteLength; offset += COPY_CHUNK_BYTES) {
+    await fileStore.appendBytes(path, await fileStore.readRange(sourcePath, offset, COPY_CHUNK_BYTES));
+  }
+}
+
 async function storePdf(context, sourcePath, saveManual) {
   const filePath = createLibraryFilePath(context, 'pdf');
   const path = resolveLibraryPath(context, filePath);
   try {
-    await context.fileStore.moveFile(sourcePath, path);
+    await transferPdf(context, sourcePath, path);
     const values = { fileType: 'pdf', filePath, pageCount: await countPdfPages(context, path) };
     return await context.database.runTransaction((transaction) => saveManual(transaction, values));
   } catch (error) {

@@ -1,9 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { AppError } from '../../../src/services/errors.js';
 import { importManualFile } from '../../../src/services/manuals/importManualFile.js';
 import { MAX_FILE_BYTES } from '../../../src/services/manuals/limits.js';
 import { listProductManuals } from '../../../src/services/manuals/manuals.js';
 import { createFakePdfBytes } from '../../fakes/fakeFiles.js';
 import { ENGLISH_PAGE, GERMAN_PAGE } from '../../fixtures/pageTexts.js';
+import { drawPhoto } from '../../fixtures/pdfFiles.js';
 import {
   createPickedFile,
   createPickedImage,
@@ -58,10 +60,23 @@ test.each(['MANUAL.PDF', 'manual', 'manual.jpg'])('detects a PDF named %s by its
   expect(manual).toMatchObject({ status: 'ready', fileType: 'pdf' });
 });
 
+test('stores a PDF without a long prefix, which the native viewer would refuse', async () => {
+  await importFile(createPickedFile('manual.pdf', Buffer.concat([Buffer.alloc(5000, 'x'), PDF_BYTES])));
+
+  expect(readFileSync(listStoredFiles(library.context)[0])).toEqual(PDF_BYTES);
+});
+
+test('accepts a JPEG with a video appended to it', async () => {
+  const bytes = Buffer.concat([drawPhoto(ENGLISH_PAGE), Buffer.alloc(200_000)]);
+
+  expect((await importFile(createPickedFile('motion.jpg', bytes))).fileType).toBe('images');
+});
+
 describe.each([
   ['an empty file', '', 'FILE_EMPTY'],
   ['a truncated PDF', PDF_BYTES.subarray(0, 60), 'FILE_TRUNCATED'],
   ['a truncated PNG', Buffer.from('\x89PNG\r\n\x1a\n....IHDR', 'latin1'), 'FILE_TRUNCATED'],
+  ['a truncated JPEG', drawPhoto(ENGLISH_PAGE).subarray(0, -2000), 'FILE_TRUNCATED'],
   ['a text file', 'Remember to buy salt.', 'FILE_TYPE_UNSUPPORTED'],
   ['a saved web page', '\n<!DOCTYPE html><html></html>', 'FILE_IS_WEB_PAGE'],
   ['an archive that holds a PDF', `PK\x03\x04${PDF_BYTES}`, 'FILE_IS_ARCHIVE'],
