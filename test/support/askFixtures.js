@@ -3,10 +3,17 @@ import { addReadyManual } from './testManuals.js';
 
 const COLUMN_POSITIONS = [0.1, 0.22, 0.5];
 const ROW_SPACING = 0.04;
+const CHARACTER_ASPECT_RATIO = 0.66;
 
 /** Returns the PageLayout of a heading above rows. A row is a line of text, or the three cells of a table row. */
-export function createPage(heading, rows) {
-  const createLine = (text, x, y, height) => ({ text, x, y, width: text.length * 0.008, height });
+function createPage(heading, rows) {
+  const createLine = (text, x, y, height) => ({
+    text,
+    x,
+    y,
+    width: text.length * height * CHARACTER_ASPECT_RATIO,
+    height,
+  });
   const lines = rows.flatMap((row, rowIndex) =>
     [row]
       .flat()
@@ -65,3 +72,14 @@ export const addDryer = (context) => addProductWithManual(context, 'Dryer', DRYE
 
 export const addGermanCoffeeMachine = (context) =>
   addProductWithManual(context, 'Coffee machine', COFFEE_MACHINE_PAGES, 'Bedienungsanleitung');
+
+/** The manual of the acceptance checks: page 12 says "E5: drain blocked". */
+export function addTwelvePageManual(context) {
+  const pages = Array.from({ length: 11 }, (_, index) => `Programme ${index + 1} washes plates and glasses.`);
+  return addProductWithManual(context, 'Dishwasher', [...pages, 'E5: drain blocked']);
+}
+
+export async function addGermanManualWithPack(context) {
+  await context.translator.downloadLanguagePack('de');
+  return addGermanCoffeeMachine(context);
+}

@@ -32,7 +32,8 @@ function Conversation({ product, products, manuals, conversation, ...screenProps
   const { t } = useTranslation('ask');
   const { historyQuery, pendingQuestion, isAsking, submitQuestion } = conversation;
   const scopeManuals = product ? manuals.filter((manual) => manual.productId === product.id) : manuals;
-  const hasReadyManual = scopeManuals.some((manual) => manual.status === 'ready');
+  const readyManualCount = scopeManuals.filter((manual) => manual.status === 'ready').length;
+  const hasReadyManual = readyManualCount > 0;
   const unreadManual = scopeManuals.find((manual) => manual.status !== 'ready' && manual.status !== 'failed');
   const hasHistory = historyQuery.data.length > 0 || pendingQuestion !== null;
   useRouteQuestion(screenProps, hasReadyManual && !isAsking, submitQuestion);
@@ -60,7 +61,11 @@ function Conversation({ product, products, manuals, conversation, ...screenProps
         {manualNotice && <View style={styles.notice}>{manualNotice}</View>}
         {hasReadyManual && (
           <>
-            <Suggestions productId={product?.id ?? null} onAsk={submitQuestion} />
+            <Suggestions
+              productId={product?.id ?? null}
+              readyManualCount={readyManualCount}
+              onAsk={submitQuestion}
+            />
             <Composer
               placeholder={
                 product ? t('composer.aboutProduct', { name: product.name }) : t('composer.aboutAll')

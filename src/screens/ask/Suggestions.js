@@ -7,11 +7,12 @@ import { listSuggestedQuestions } from '../../services/answers/suggestedQuestion
 import { SPACING } from '../../styles/tokens.js';
 
 /** A row of shortcuts: the error code list, and questions that the manuals in scope answer. */
-export function Suggestions({ productId, onAsk }) {
+export function Suggestions({ productId, readyManualCount, onAsk }) {
   const { t } = useTranslation('ask');
   const navigation = useNavigation();
-  const { data: suggestions = [] } = useServiceQuery(listSuggestedQuestions, [productId], {
-    topics: ['index', 'manuals'],
+  // readyManualCount only keys the query. The 'manuals' topic would repeat it for every page that is read.
+  const { data: suggestions = [] } = useServiceQuery(listSuggestedQuestions, [productId, readyManualCount], {
+    topics: ['index', 'products'],
   });
   return (
     <ScrollView

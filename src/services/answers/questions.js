@@ -6,6 +6,7 @@ import {
   selectQuestion,
   selectQuestions,
 } from '../../database/questions.js';
+import { truncateWriteAheadLog } from '../../database/writeAheadLog.js';
 import { getTimestamp } from '../dates.js';
 import { AppError } from '../errors.js';
 import { answerAcrossLanguages } from '../translation/answerAcrossLanguages.js';
@@ -75,6 +76,7 @@ export async function deleteQuestion(context, questionId) {
     return deletedQuestion;
   });
   context.changes.publishChange('questions');
+  await truncateWriteAheadLog(context.database);
   return question;
 }
 

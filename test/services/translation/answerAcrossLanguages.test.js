@@ -70,7 +70,7 @@ describe('without the German pack', () => {
 
   test.each([
     ['an undefined error code', 'What does error F99 mean?'],
-    ['a question in German', 'Wie backe ich ein Brot?'],
+    ['a question in German', 'Wie backe ich mit der Coffee machine ein Brot?'],
     ['a question that names a product with an English manual', 'Can the dishwasher bake bread?'],
   ])('names no pack for %s', async (description, text) => {
     const { context } = await openGermanLibrary({ hasPack: false });
