@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/common/ActionSheet.js';
+import { PaletteProvider } from '../../context/PaletteContext.js';
 
 export function LeaveCaptureSheet({ isVisible, pageCount, onKeep, onDiscard, onClose }) {
   const { t } = useTranslation('capture');
@@ -18,5 +19,9 @@ export function LeaveCaptureSheet({ isVisible, pageCount, onKeep, onDiscard, onC
       onPress: onDiscard,
     },
   ];
-  return <ActionSheet isVisible={isVisible} title={t('leave.title')} actions={actions} onClose={onClose} />;
+  return (
+    <PaletteProvider scheme="dark">
+      <ActionSheet isVisible={isVisible} title={t('leave.title')} actions={actions} onClose={onClose} />
+    </PaletteProvider>
+  );
 }

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
 import { showSuccessToast } from '../../components/common/feedback.js';
 import { Screen } from '../../components/common/Screen.js';
 import { StackHeader } from '../../components/common/ScreenHeader.js';
@@ -43,6 +45,11 @@ function DraftCapture({ draft, onExit }) {
 /** Photographs a new manual for `productId`, more pages for `manualId`, or its page `replacePageNumber` again. */
 export function PageCaptureScreen({ route, navigation }) {
   const { productId, manualId = null, replacePageNumber } = route.params;
+
+  // The previous screen's toast would cover the thumbnails.
+  useEffect(() => {
+    Toast.hide();
+  }, []);
 
   // A save can end after the user has already gone back.
   function exitScreen() {

@@ -18,7 +18,7 @@ const STRIP_HEIGHT = THUMBNAIL_HEIGHT + 2 * SPACING.tiny;
 const MAX_FONT_SCALE = 1.3;
 const MAX_PAGE_COUNT_WITH_HINT = 4;
 
-function PageCell({ page, onSelectPage }) {
+function PageCell({ page, canDrag, onSelectPage }) {
   const { t } = useTranslation('capture');
   const palette = usePalette();
   const startDrag = useReorderableDrag();
@@ -32,7 +32,7 @@ function PageCell({ page, onSelectPage }) {
     <Touchable
       label={t('preview.title', { pageNumber: page.pageNumber })}
       onPress={() => onSelectPage(page.id)}
-      onLongPress={handleLongPress}
+      onLongPress={canDrag ? handleLongPress : undefined}
       style={styles.cell}
     >
       <Image
@@ -88,10 +88,12 @@ function useDroppedOrder(savedPages) {
 
 /** The draft's thumbnails. A tap selects a page, and a long press drags it. */
 export function PageStrip({ pages: savedPages, pendingCount, onSelectPage }) {
-  const { t } = useTranslation('capture');
+  const { t, i18n } = useTranslation('capture');
   const listRef = useRef(null);
   const [pages, dropPage] = useDroppedOrder(savedPages);
   const cellCount = pages.length + Math.min(pendingCount, 1);
+  // The list assumes that offsets grow with the index, so a right-to-left layout reorders by buttons only.
+  const canDrag = pages.length > 1 && i18n.dir() === 'ltr';
 
   if (cellCount === 0) {
     return (
@@ -111,14 +113,14 @@ export function PageStrip({ pages: savedPages, pendingCount, onSelectPage }) {
           data={pages}
           keyExtractor={(page) => page.id}
           getItemLayout={(_, index) => ({ index, length: CELL_WIDTH, offset: index * CELL_WIDTH })}
-          renderItem={({ item }) => <PageCell page={item} onSelectPage={onSelectPage} />}
+          renderItem={({ item }) => <PageCell page={item} canDrag={canDrag} onSelectPage={onSelectPage} />}
           ListFooterComponent={pendingCount > 0 ? <PendingCell pendingCount={pendingCount} /> : null}
           showsHorizontalScrollIndicator={false}
           onContentSizeChange={() => listRef.current?.scrollToEnd()}
           onReorder={dropPage}
         />
       </View>
-      {pages.length > 1 && cellCount <= MAX_PAGE_COUNT_WITH_HINT && (
+      {canDrag && cellCount <= MAX_PAGE_COUNT_WITH_HINT && (
         <StyledText
           variant="caption"
           color="textSecondary"

@@ -19,7 +19,6 @@ export function ManualNotice({ manual, pageNumber, isHardToRead }) {
       <Notice
         icon="alert-circle-outline"
         tone="error"
-        title={t('failed.title')}
         message={describeError({ code: manual.errorCode })}
         actionLabel={t('failed.rescan')}
         onAction={rescan.run}

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Card } from '../../components/common/Card.js';
 import { QueryFallback, StateView } from '../../components/common/StateView.js';
-import { TextDirection } from '../../components/chat/TextBlock.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { getPageText } from '../../services/viewer/viewerPages.js';
 import { SPACING } from '../../styles/tokens.js';
-import { PageBlock } from '../translation/PageBlock.js';
+import { PageBlocks } from '../translation/PageBlock.js';
 import { getPageTopics } from './pageTopics.js';
 
 function PageTextContent({ textQuery }) {
@@ -18,15 +16,7 @@ function PageTextContent({ textQuery }) {
   if (pageText.blocks.length === 0) {
     return <StateView icon="image-outline" title={t('text.emptyTitle')} message={t('text.emptyMessage')} />;
   }
-  return (
-    <Card>
-      <TextDirection language={pageText.language} style={styles.blocks}>
-        {pageText.blocks.map((block, index) => (
-          <PageBlock key={index} block={block} language={pageText.language} />
-        ))}
-      </TextDirection>
-    </Card>
-  );
+  return <PageBlocks {...pageText} />;
 }
 
 /** A page as selectable text in reading order, which follows the text size and suits a screen reader. */
@@ -41,5 +31,4 @@ export function PageText({ manual, pageNumber }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
-  blocks: { gap: SPACING.gap },
 });
