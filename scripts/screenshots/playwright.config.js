@@ -7,7 +7,7 @@ export default defineConfig({
   testMatch: '*.js',
   outputDir: `../../test-results/screenshots-${process.ppid}`,
   fullyParallel: true,
-  use: { ...PREVIEW_CONFIG.use, reducedMotion: 'reduce' },
+  use: { ...PREVIEW_CONFIG.use, reducedMotion: 'reduce', deviceScaleFactor: 2 },
   projects: [
     { name: 'light' },
     { name: 'dark', use: { colorScheme: 'dark' } },

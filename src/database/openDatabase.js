@@ -4,6 +4,7 @@ import { MIGRATIONS } from './migrations/index.js';
 
 // secure_delete overwrites deleted rows, so that a deleted manual or question is not readable in the file.
 const CONNECTION_SETTINGS = `
+  PRAGMA busy_timeout = 5000;
   PRAGMA foreign_keys = ON;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;

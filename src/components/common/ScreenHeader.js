@@ -48,6 +48,7 @@ export function StackHeader({ title, subtitle, hasCloseIcon, onBack, children })
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: SPACING.small,
     minHeight: SIZES.tile + 2 * SPACING.gap,

@@ -1,4 +1,9 @@
-import { addProduct, getProduct, listProducts, updateProduct } from '../../../src/services/products/products.js';
+import {
+  addProduct,
+  getProduct,
+  listProducts,
+  updateProduct,
+} from '../../../src/services/products/products.js';
 import { openTestLibrary, restartTestLibrary } from '../../support/testLibrary.js';
 
 test('keeps a product across a restart', async () => {
