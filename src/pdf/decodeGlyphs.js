@@ -21,7 +21,8 @@ const SYMBOL_CODE_CHARACTER_PATTERN =
   /[\uf030-\uf039\uf041-\uf05a](?=[:.-]?\d)|(?<=\b[A-Z]{1,3}[ :.-]?)[\uf030-\uf039]/g;
 
 // pdf.js often takes the advance of a ligature for a space. Few real words end in "fi" or "fl".
-const SPLIT_LIGATURE_PATTERN = /(?<![wWhH]i-?|dé|suf|[Pp]ro(?=fi ))(f[il]) (?=[a-zà-ÿ])/g;
+const SPLIT_LIGATURE_PATTERN =
+  /(fl|(?<![wWhH]i-?|[dD]é|Pro)fi|(?<=\b(?:[Dd]i|[EeAa]|[Ss]u)|hau|[Ss]ou)ff) (?=[a-zà-ÿ])/g;
 
 function decodeGlyphIndex(character) {
   // pdf.js has already normalized the micro sign, which is glyph 181.

@@ -12,16 +12,31 @@ const FALLBACK_LANGUAGE = 'en';
 const KIND_PRIORITIES = ['mixed', 'number', 'letters'];
 const ERROR_PREFIXES = ['E', 'ER', 'ERR'];
 const ERROR_NUMBER_PATTERN = /^(?:E|ERR?)(\d[\d-]*)$/;
+const UNSEPARATED_NUMBER_PATTERN = /^([A-Z]*\d{1,2})(\d\d)$/;
+const TWO_PART_CODE_PATTERN = /^(E\d+)(F\d+)$/;
 const LETTER_DIGIT_BOUNDARY_PATTERN = /(?<=[A-Z])(?=\d)|(?<=\d)(?=[A-Z])/;
 
-/** Returns other keys of the same code: "error 18" is E18 or F18, and "Err 3" is E3. */
+/** Returns other keys of the same code: "error 18" is E18 or F18, "Err 3" is E3, "E6103" is E:61-03. */
 function listAliasKeys({ code, kind, certainty }) {
   const key = normalizeCode(code);
-  if (kind === 'number')
-    return certainty === 'certain' ? [...ERROR_PREFIXES, 'F'].map((prefix) => prefix + key) : [];
+  if (kind === 'number') {
+    const prefixes = certainty === 'certain' ? [...ERROR_PREFIXES, 'F'] : [];
+    return [
+      ...prefixes.map((prefix) => prefix + key),
+      normalizeCode(key.replace(UNSEPARATED_NUMBER_PATTERN, '$1-$2')),
+    ];
+  }
+  const aliasKeys = [
+    normalizeCode(key.replace(UNSEPARATED_NUMBER_PATTERN, '$1-$2')),
+    key.replace(TWO_PART_CODE_PATTERN, '$2$1'),
+  ];
   const number = ERROR_NUMBER_PATTERN.exec(key)?.[1];
-  if (!number) return [];
-  return [...ERROR_PREFIXES.map((prefix) => prefix + number), ...(key.startsWith('ER') ? [number] : [])];
+  if (!number) return aliasKeys;
+  return [
+    ...aliasKeys,
+    ...ERROR_PREFIXES.map((prefix) => prefix + number),
+    ...(key.startsWith('ER') ? [number] : []),
+  ];
 }
 
 function groupBy(rows, getKey) {

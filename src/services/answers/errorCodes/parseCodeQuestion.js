@@ -5,7 +5,7 @@ import {
   isLikelyNonCode,
   normalizeCode,
 } from '../../indexing/errorCodes/codeSyntax.js';
-import { OTHER_CODE_PATTERN, QUESTION_WORDS, UNIT_PATTERN } from './questionWords.js';
+import { OTHER_CODE_PATTERN, PART_PATTERN, QUESTION_WORDS, UNIT_PATTERN } from './questionWords.js';
 
 const MAX_CODE_TOKEN_COUNT = 4;
 const MAX_LETTER_CODE_LENGTH = 8;
@@ -37,7 +37,8 @@ function canJoinAcrossSpace(previous, token, isAfterCue) {
     return NUMBER_PATTERN.test(token.text) || (previous.text.length > 1 && !token.role);
   if (LETTERS_PATTERN.test(previous.text)) {
     const isPrefix =
-      previous.text.length <= 2 && (!previous.role || (isAfterCue && previous.text.length === 1));
+      previous.text.length <= 2 &&
+      (!previous.role || previous.word === 'i' || (isAfterCue && previous.text.length === 1));
     return isPrefix && NUMBER_PATTERN.test(token.text);
   }
   if (NUMBER_PATTERN.test(previous.text))
@@ -97,6 +98,7 @@ function describeContext(tokens, start, end) {
     hasFaultCue: otherTokens.some((token) => token.role === 'fault'),
     hasCue: otherTokens.some((token) => token.role === 'fault' || token.role === 'display'),
     isLast: end === tokens.length,
+    namesPart: otherTokens.some((token) => PART_PATTERN.test(token.word)),
     hasUnit: UNIT_PATTERN.test(after?.word ?? ''),
     isElided:
       APOSTROPHE_PATTERN.test(tokens[start].separator) || APOSTROPHE_PATTERN.test(after?.separator ?? ''),
@@ -113,7 +115,7 @@ function rateMixedCode(code, context) {
     return isAsked ? 'possible' : null;
   }
   if (context.adjacentCue === 'fault' || (context.hasFaultCue && hasErrorPrefix(code))) return 'certain';
-  if (isAsked || (hasErrorPrefix(code) && normalizeCode(code).length <= 4)) return 'likely';
+  if (isAsked || (hasErrorPrefix(code) && !context.namesPart)) return 'likely';
   // "Set it to 4C" names a temperature, so a code that starts with a digit needs a cue.
   return context.hasCue || !DIGIT_PATTERN.test(code[0]) ? 'possible' : null;
 }
@@ -140,7 +142,9 @@ function rateLetters(codeTokens, context, isMixedCaseQuestion) {
     return 'certain';
   if (isShort && isTypedAsCode && context.isAlone) return 'likely';
   const isAsked = context.isAlone || context.touchesFaultCue || (isShort && context.followsCue);
-  return isAsked || (isTypedAsCode && context.hasCue) ? 'possible' : null;
+  return isAsked || (isTypedAsCode && isShort && text.length > 1) || (isTypedAsCode && context.hasCue)
+    ? 'possible'
+    : null;
 }
 
 function createCandidate(tokens, start, end, isMixedCaseQuestion) {
@@ -154,7 +158,8 @@ function createCandidate(tokens, start, end, isMixedCaseQuestion) {
     number: () => rateNumber(context),
     letters: () => rateLetters(codeTokens, context, isMixedCaseQuestion),
   }[kind]();
-  const isCommonWord = end - start === 1 && codeTokens[0].role === 'filler';
+  const isCommonWord =
+    end - start === 1 && codeTokens[0].role === 'filler' && !context.isBare && certainty === 'possible';
   return certainty && { code, kind, certainty, isCommonWord, isAsked: context.hasCue || context.isAlone };
 }
 

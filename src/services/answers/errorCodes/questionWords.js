@@ -37,4 +37,7 @@ export const QUESTION_WORDS = new Map(
 export const UNIT_PATTERN =
   /^(?:°|%|degrees?|grad|degres?|min\w*|sec\w*|sek\w*|hours?|stunden?|heures?|days?|tage?n?|jours?|times?|mal|fois|kg|rpm|watts?|volts?|lit(?:er|re)s?|bars?|cups?|beeps?|lights?|lines?|dashes|blinks|flashes)$/;
 // "Error E5" is a fault; a "QR code" or a "PIN code" is not.
-export const OTHER_CODE_PATTERN = /^(?:qr|pin|zip|bar|key|ir|tv|wps)$/;
+export const OTHER_CODE_PATTERN = /^(?:qr|pin|zip|bar|key|ir|tv|wps|led|lcd|usb|app|off|red)$/;
+// Lamp sockets, keys and models have names like E14 and F1.
+export const PART_PATTERN =
+  /^(?:bulbs?|lamps?|lampe|ampoule|sockets?|fassung|buttons?|keys?|taste|touche|bouton|model[le]?|fuel|petrol|benzin)$/;

@@ -3,14 +3,14 @@
 const SEPARATOR = String.raw`(?:\s?[-–:._]\s?|\s)?`;
 // E5, E:15, F.28, i20, Err 3, dE1, 4C2, E0A, and two-part codes such as E:61-03 and F8 E1.
 const LETTER_FIRST_CODE = String.raw`(?:[A-Za-z]{1,3}(?:\s?[-–:._]\s?)?|(?:[A-Z]{1,2}|[Ee][Rr]{1,2}) )\d{1,4}(?:[A-Z]{1,2}\d{0,2}|[a-f]|[-.]\d{1,3}|[ -][A-Z]\d{1,2})?`;
-const DIGIT_FIRST_CODE = String.raw`\d{1,3}-?(?:[A-Z]{1,2}|[cb])\d?`;
+const DIGIT_FIRST_CODE = String.raw`\d{1,3}-?(?:[A-Z]{1,2}|[cb])(?:\d|-\d\d)?|[A-Z]-[A-Fa-f]\d`;
 const PREFIXED_LETTER_CODE = String.raw`(?:E[Rr]{1,2}${SEPARATOR}|[EF][-:.])[A-Za-z]{1,2}`;
 
 /** The source of a pattern for codes that hold both letters and digits. It has no capturing group. */
 export const MIXED_CODE_SOURCE = `(?:${LETTER_FIRST_CODE}|${DIGIT_FIRST_CODE})`;
 
 const MIXED_CODE_PATTERN = new RegExp(`^${MIXED_CODE_SOURCE}$`);
-const NUMBER_CODE_PATTERN = /^\d{1,5}(?:[-.]\d{1,3})?$/;
+const NUMBER_CODE_PATTERN = /^(?:\d{1,5}(?:[-.]\d{1,3})?|\d \d\d)$/;
 // Capitals, or the mixed case of a seven-segment display: OE, dE, tCL, CLrFLtr.
 const DISPLAY_LETTERS_PATTERN = new RegExp(
   `^(?:[A-Z]{1,4}|(?=.{2,8}$)[A-Za-z]*[a-z][A-Z][A-Za-z]*|[A-Z]{2}[a-z]{1,2}|[A-Z]{1,2}[-.][A-Z]{1,2}|${PREFIXED_LETTER_CODE})$`,
@@ -26,6 +26,9 @@ const LIST_SEPARATOR_PATTERN =
   /\s*(?:[,;/&|\n()]|\b(?:or|and|oder|und|bzw\.?|ou|et)\s|(?<=[A-Z\d])(?:ou|or)(?=[A-Z ]))\s*/;
 const RANGE_PATTERN =
   /^([A-Za-z]{0,3}[-:. ]?)(\d{1,4})\s*(?:[-–~…]|\.{2,3}|to|bis|à)\s*([A-Za-z]{0,3}[-:. ]?)(\d{1,4})$/;
+const SPACED_CODE_PATTERN = /^\d{1,2} [CE]$/;
+const SECOND_PART_PATTERN = /(?<=\d) ?\/ ?-(?=\d)/g;
+const LETTER_PREFIX_PATTERN = /^[A-Za-z]+[-:. ]?(?=\d+$)/;
 const CODE_PART_PATTERN = /[A-Z]+|\d+/g;
 const LEADING_ZERO_PATTERN = /^0+(?=\d)/;
 const DIGIT_PATTERN = /\d/;
@@ -41,9 +44,15 @@ export function normalizeCode(code) {
     .join('');
 }
 
+export function sharesCode(codes, otherCodes) {
+  return otherCodes.some((otherCode) =>
+    codes.some((code) => normalizeCode(code) === normalizeCode(otherCode)),
+  );
+}
+
 /** Returns 'mixed' (E5), 'number' (161), 'letters' (dE), 'word' (Unb, or any short word) or null. */
 export function classifyCode(text) {
-  if (MIXED_CODE_PATTERN.test(text)) return 'mixed';
+  if (MIXED_CODE_PATTERN.test(text) || SPACED_CODE_PATTERN.test(text)) return 'mixed';
   if (NUMBER_CODE_PATTERN.test(text)) return 'number';
   if (DISPLAY_LETTERS_PATTERN.test(text)) return 'letters';
   return SHORT_WORD_PATTERN.test(text) ? 'word' : null;
@@ -79,10 +88,12 @@ function parseListItem(item) {
 export function parseCodeLabel(text) {
   if (text.length > MAX_LABEL_LENGTH) return [];
   const codes = [];
-  for (const item of text.split(LIST_SEPARATOR_PATTERN)) {
+  for (const item of text.replace(SECOND_PART_PATTERN, '-').split(LIST_SEPARATOR_PATTERN)) {
     const itemCodes = parseListItem(item.replace(LABEL_PREFIX_PATTERN, ''));
     if (!itemCodes) return [];
-    codes.push(...itemCodes);
+    // "E21/22" prints the prefix once.
+    const prefix = LETTER_PREFIX_PATTERN.exec(codes[codes.length - 1] ?? '')?.[0] ?? '';
+    codes.push(...itemCodes.map((code) => (classifyCode(code) === 'number' ? prefix + code : code)));
   }
   return codes;
 }
@@ -97,7 +108,7 @@ export function isCodeLine(text) {
 }
 
 const LEADING_CODE_PATTERN = new RegExp(
-  String.raw`^["“„«]?\s?(${MIXED_CODE_SOURCE}|[A-Za-z][A-Z](?=\s?[:=–]))["”“»]?(?:\s?[:=–-]\s|\s[A-ZÀ-Þ])`,
+  String.raw`^(?:(?:Error|Fault|Code|Fehler|Erreur)(?: code)? (?:${MIXED_CODE_SOURCE}|\d{1,4})|["“„«]?\s?(?:${MIXED_CODE_SOURCE}|[A-Za-z][A-Z](?=\s?[:=–]))["”“»]?)(?:\s?[:=–-]\s|\s[A-ZÀ-Þ])`,
 );
 
 /** Tells whether a line opens with a code and goes on to explain it. */

@@ -10,8 +10,8 @@ import {
 
 const MAX_LABEL_WORD_COUNT = 12;
 const CONTEXT_LENGTH = 28;
-const SECTION_NUMBER_PATTERN = /^\d{1,2}(?:[.-]\d{1,2})*[.)]?\s+(?=\D)/;
-const LABEL_END_PATTERN = /\s?[:=]\s*|\s[-–—]\s|\s+|[-–—](?=[A-Za-z]{4})/g;
+const NUMBERING_PATTERN = /^\d{1,2}(?:[.-]\d{1,2})*[.)]?\s+(?=\D)/;
+const LABEL_END_PATTERN = /\s?[:=](?!\d)\s*|\s[-–—]\s|\s+|[-–—](?=[A-Za-z]{4})/g;
 const LABEL_PUNCTUATION_PATTERN = /[:=\-–—\n]/;
 const NUMBERED_ERROR_PATTERN = /^(?:error|fault|alarm|code|fehler|störung|erreur|défaut)/i;
 const LABEL_START_PATTERN =
@@ -26,11 +26,15 @@ const ANNOUNCED_CODE_PATTERN =
   /(?:[Ee]rror|[Ff]ault|[Cc]ode|Fehler(?:code)?|[Ee]rreur|shows|displays|affiche|zeigt)(?: message| number)?:? ([A-Za-z]{1,3}|\d{1,4})(?![\wÀ-ÿ°%’'-]|[:.,]\d| ?\d)|\b([A-Za-z]{2,3}) (?:error|appears|is displayed|is shown|flashes|s.affiche|erscheint)/g;
 const FAULT_ANNOUNCEMENT_PATTERN = /^(?:error|fault|fehler|erreur)/i;
 const CONTROL_BEFORE_PATTERN =
-  /(?:buttons?|keys?|press(?:ing)?|model(?:l|s)?|modèles?|type|fig(?:ure)?\.?|program(?:me|m)?s?|tasten?|touches?|boutons?|terminals?|fuse|zip|postal|pin)\s*["“„«(]?\s?$/i;
+  /(?:buttons?|keys?|press(?:ing)?|model(?:l|s)?|modèles?|type|fig(?:ure)?\.?|program(?:me|m)?s?|tasten?|touches?|boutons?|terminals?|fuse|zip|postal|pin)\s*["“„«([]?\s?$|\[$/i;
 const CONTROL_AFTER_PATTERN =
-  /^\s?["”“»)]?(?:(?:,| and| or|\/) ?[A-Z]\d)*[\s-]*(?:buttons?|keys?|tasten?|bulb|lamp|socket|fuse|terminal)\b/i;
+  /^\s?["”“»)\]]?(?:(?:,| and| or|\/) ?[A-Z]\d)*[\s-]*(?:buttons?|keys?|tasten?|bulb|lamp|socket|fuse|terminal)\b/i;
 const COMMON_ABBREVIATION_PATTERN =
-  /^(?:ON|OFF|OK|NO|LED|LCD|TV|USB|PIN|QR|AM|PM|EU|UK|US|NB|PS|MIN|MAX|ECO|THE|AND|NOT|FOR|DO|IS|IN|TO|OR|OF|AN?|I)$/;
+  /^(?:ON|OFF|OK|NO|LED|LCD|PCB|NTC|TV|USB|PIN|QR|AM|PM|EU|UK|US|NB|PS|MIN|MAX|ECO|THE|AND|NOT|FOR|DO|IS|IN|TO|OR|OF|AN?|I)$/;
+
+export function removeNumbering(text) {
+  return text.replace(NUMBERING_PATTERN, '');
+}
 
 function isDisplayLetters(code) {
   return classifyCode(code) === 'letters' && !COMMON_ABBREVIATION_PATTERN.test(code);
@@ -47,13 +51,13 @@ function isAcceptedLabel(codes, label, separator, explanation) {
   return codes.every((code) => {
     const kind = classifyCode(code);
     if (kind === 'number') return NUMBERED_ERROR_PATTERN.test(label);
-    return kind === 'mixed' ? !isLikelyNonCode(code) : isDisplayLetters(code);
+    return kind === 'mixed' ? !isLikelyNonCode(code) : code.length > 1 && isDisplayLetters(code);
   });
 }
 
 /** Splits "E1, E2: sensor fault" into { codes, explanation, isPunctuated }, or returns null if no code leads. */
 export function splitLeadingCodes(fullText) {
-  const text = fullText.replace(SECTION_NUMBER_PATTERN, '');
+  const text = removeNumbering(fullText);
   if (!LABEL_START_PATTERN.test(text)) return null;
   const ends = [...text.matchAll(LABEL_END_PATTERN)].slice(0, MAX_LABEL_WORD_COUNT);
   // The longest label comes first, so that "E1, E2" is not read as "E1".

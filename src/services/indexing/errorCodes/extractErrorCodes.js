@@ -1,6 +1,6 @@
 import { getLast, uniteBoxes } from '../structure/geometry.js';
 import { CODE_TOPIC_PATTERN, FAULT_TOPIC_PATTERN } from './codeContext.js';
-import { classifyCode, computeHomoglyphKey, hasErrorPrefix, normalizeCode } from './codeSyntax.js';
+import { computeHomoglyphKey, hasErrorPrefix, isCodeLine, normalizeCode } from './codeSyntax.js';
 import { separateMeaning } from './passageBlocks.js';
 import { readProseEntries } from './proseEntries.js';
 import { readTableEntries } from './tableEntries.js';
@@ -10,33 +10,39 @@ const MAX_TABLE_INTERRUPTION = 2;
 const MAX_MERGED_ENTRY_COUNT = 4;
 const MAX_LISTED_RANGE_SIZE = 10;
 
-/** Returns all blocks in one list, each with its page and with what the headings above it are about. */
+function describeTopic(texts) {
+  const isInCodeSection = texts.some((text) => CODE_TOPIC_PATTERN.test(text));
+  return {
+    isInCodeSection,
+    isInFaultSection: isInCodeSection || texts.some((text) => FAULT_TOPIC_PATTERN.test(text)),
+  };
+}
+
+function introducesCodes({ type, text }) {
+  return type === 'paragraph' && text.length <= MAX_INTRODUCTION_LENGTH && CODE_TOPIC_PATTERN.test(text);
+}
+
+/** Returns all blocks in one list, each with its page and with what the text that heads it is about. */
 function listBlocksInContext(pages) {
+  const contextBlocks = [];
   let headings = [];
-  let hasCodeIntroduction = false;
-  let topic = { isInCodeSection: false, isInFaultSection: false };
-  return pages
-    .filter((page) => !page.isNavigationPage)
-    .flatMap(({ pageNumber, language, isRecognized, blocks }) =>
-      blocks.map((block) => {
-        const isIntroduction =
-          block.type === 'paragraph' &&
-          block.text.length <= MAX_INTRODUCTION_LENGTH &&
-          CODE_TOPIC_PATTERN.test(block.text);
-        if (block.type === 'heading')
-          headings = [...headings.filter(({ level }) => level < block.level), block];
-        if (block.type === 'heading' || isIntroduction) {
-          hasCodeIntroduction = isIntroduction;
-          const isInCodeSection =
-            hasCodeIntroduction || headings.some(({ text }) => CODE_TOPIC_PATTERN.test(text));
-          topic = {
-            isInCodeSection,
-            isInFaultSection: isInCodeSection || headings.some(({ text }) => FAULT_TOPIC_PATTERN.test(text)),
-          };
-        }
-        return { ...block, pageNumber, language, isRecognized, ...topic };
-      }),
-    );
+  let introduction = '';
+  for (const { pageNumber, language, isNavigationPage, isRecognized, runningText = '', blocks } of pages) {
+    const readTopic = () => describeTopic([runningText, introduction, ...headings.map(({ text }) => text)]);
+    let topic = readTopic();
+    for (const block of isNavigationPage ? [] : blocks) {
+      if (block.type === 'heading') {
+        headings = [...headings.filter(({ level }) => level < block.level), block];
+        if (!isCodeLine(block.text)) introduction = '';
+        topic = readTopic();
+      } else if (introducesCodes(block)) {
+        introduction = block.text;
+        topic = readTopic();
+      }
+      contextBlocks.push({ ...block, pageNumber, language, isRecognized, ...topic });
+    }
+  }
+  return contextBlocks;
 }
 
 function listTables(blocks) {
@@ -86,15 +92,10 @@ function selectEntries(entries) {
   return [first, ...additions].slice(0, MAX_MERGED_ENTRY_COUNT);
 }
 
-function isListed({ source, codes, code, sourceBlocks }) {
-  if (source === 'mention') {
-    return (
-      classifyCode(code) === 'mixed' &&
-      (hasErrorPrefix(code)
-        ? sourceBlocks[0].isInFaultSection || FAULT_TOPIC_PATTERN.test(sourceBlocks[0].text)
-        : false)
-    );
-  }
+/** The browsable list leaves out mere display texts, and the inside of a long range. */
+function isListed({ source, codes, code, sourceBlocks: [block] }) {
+  if (source === 'mention')
+    return hasErrorPrefix(code) && (block.isInFaultSection || FAULT_TOPIC_PATTERN.test(block.text));
   return codes.length <= MAX_LISTED_RANGE_SIZE || code === codes[0] || code === getLast(codes);
 }
 

@@ -1,44 +1,43 @@
 // Reads the codes that headings, paragraphs and list items explain.
-import { splitSentences } from '../splitSentences.js';
+
 import {
   DISPLAY_CUE_PATTERN,
   EXPLANATION_LABEL_PATTERN,
   FAULT_SYMPTOM_PATTERN,
   FAULT_TOPIC_PATTERN,
 } from './codeContext.js';
-import { findCodesInText, splitLeadingCodes } from './codesInText.js';
-import { classifyCode, hasErrorPrefix, normalizeCode } from './codeSyntax.js';
+import { readMentions } from './codeMentions.js';
+import { findCodesInText, removeNumbering, splitLeadingCodes } from './codesInText.js';
+import { classifyCode, hasErrorPrefix, sharesCode } from './codeSyntax.js';
 import { convertBlock } from './passageBlocks.js';
 
 const MAX_BODY_LENGTH = 900;
 const MAX_BODY_BLOCK_COUNT = 16;
 const MAX_SERIES_DISTANCE = 8;
 const MAX_TITLE_LENGTH = 70;
-const MAX_MENTION_SENTENCE_COUNT = 4;
-const MAX_CUE_DISTANCE = 55;
+const MAX_INTRODUCTION_BLOCK_COUNT = 3;
+const CONDITION_PATTERN = /\b(?:if|when|while|wenn|bei|falls|si|lorsque|quand)\b/i;
 const INDENT_TOLERANCE = 0.004;
-const INLINE_LABEL_PATTERN = /(?<=[.;,]|[a-zà-ÿ]:)\s+(?=[A-Z]{1,3}[-:. ]?\d{1,3}\s?[:=–-]\s)/;
+const INLINE_LABEL_PATTERN = /(?<=[a-zà-ÿ)][.;,:])\s+(?=[A-Z]{1,3}[-:. ]?\d{1,3}(?:\s?[:=–-]\s| means ))/;
 const POSSIBLE_CODE_PATTERN = /\d|["“„«‘]|[A-Za-z][A-Z]\b/;
+const KEY_NAME_PATTERN = /^F\d$/;
 const SENTENCE_END_PATTERN = /[.!]$/;
 
+/** The less a label looks like an error code, the more its surroundings must say that it is one. */
 function isFaultLead({ codes, explanation, isPunctuated }, block) {
+  const isMarked = isPunctuated || block.type === 'heading';
   if (codes.every((code) => classifyCode(code) === 'number')) return true;
   if (codes.every(hasErrorPrefix)) {
-    return (
-      block.isInFaultSection ||
-      FAULT_SYMPTOM_PATTERN.test(explanation) ||
-      (isPunctuated && normalizeCode(codes[0]).startsWith('E'))
-    );
+    // F1 can also be a key or a fuse.
+    const isUnambiguous = isMarked && !KEY_NAME_PATTERN.test(codes[0]);
+    return isUnambiguous || block.isInFaultSection || FAULT_SYMPTOM_PATTERN.test(explanation);
   }
+  const namesFault = FAULT_TOPIC_PATTERN.test(explanation);
   if (codes.some((code) => classifyCode(code) === 'mixed')) {
-    return (
-      block.isInCodeSection ||
-      (block.isInFaultSection && (isPunctuated || block.type === 'heading')) ||
-      (isPunctuated && FAULT_TOPIC_PATTERN.test(explanation))
-    );
+    return block.isInCodeSection || (isMarked && (block.isInFaultSection || namesFault));
   }
-  const standsOut = isPunctuated || explanation === '' || FAULT_TOPIC_PATTERN.test(explanation);
-  return standsOut && (block.isInCodeSection || (block.isInFaultSection && isPunctuated));
+  if (block.isInCodeSection) return isPunctuated || explanation === '' || namesFault;
+  return block.isInFaultSection && isPunctuated;
 }
 
 /** Returns { codes, explanation } if `text` opens with a code, or is a title that names one. */
@@ -52,13 +51,9 @@ function readLead(text, block) {
     (code) => hasCue || (block.isInFaultSection && hasErrorPrefix(code)),
   );
   const isSentence = block.type !== 'heading' && !hasCue && SENTENCE_END_PATTERN.test(text);
-  return codes.length > 0 && !isSentence ? { codes, explanation: text, isTitle: true } : null;
-}
-
-function sharesCode(codes, otherCodes) {
-  return otherCodes.some((otherCode) =>
-    codes.some((code) => normalizeCode(code) === normalizeCode(otherCode)),
-  );
+  return codes.length > 0 && !isSentence
+    ? { codes, explanation: removeNumbering(text), isTitle: true }
+    : null;
 }
 
 function continuesBody(block, leadBlock, { isInSeries, isEmpty }) {
@@ -109,47 +104,35 @@ function createEntry(source, codes, text, sourceBlocks) {
   };
 }
 
-function findDisplayedCodes(sentence) {
-  if (!DISPLAY_CUE_PATTERN.test(sentence)) return [];
-  return findCodesInText(sentence).filter((code) => {
-    const index = sentence.indexOf(code);
-    return DISPLAY_CUE_PATTERN.test(
-      sentence.slice(Math.max(0, index - MAX_CUE_DISTANCE), index + MAX_CUE_DISTANCE),
-    );
-  });
-}
-
-/** Returns { codes, explanation } for each sentence that says that a code is displayed. */
-function readMentions(text) {
-  if (!DISPLAY_CUE_PATTERN.test(text)) return [];
-  const sentences = splitSentences(text).map((sentence) => ({
-    sentence,
-    codes: findDisplayedCodes(sentence),
-  }));
-  return sentences.flatMap(({ codes }, index) => {
-    if (codes.length === 0) return [];
-    const isNeighbor = (other) => other.codes.length > 0 && !sharesCode(codes, other.codes);
-    const following = sentences.slice(index, index + MAX_MENTION_SENTENCE_COUNT);
-    const endIndex = following.findIndex(isNeighbor);
-    const previous = index > 0 && !sentences.some(isNeighbor) ? [sentences[index - 1]] : [];
-    const quoted = [...previous, ...(endIndex === -1 ? following : following.slice(0, endIndex))];
-    return [
-      {
-        codes,
-        explanation: quoted
-          .map(({ sentence }) => sentence)
-          .join('')
-          .trim(),
-      },
-    ];
-  });
+/** A bare "The display shows L" means something only with the steps before it, and their heading. */
+function collectIntroduction(blocks, index, codesByBlock) {
+  const introduction = [];
+  for (const block of blocks.slice(Math.max(0, index - MAX_INTRODUCTION_BLOCK_COUNT), index).reverse()) {
+    const isOtherTopic =
+      codesByBlock.has(block) || block.type === 'tableRow' || readMentions(block).length > 0;
+    if (isOtherTopic || block.pageNumber !== blocks[index].pageNumber) break;
+    introduction.unshift(block);
+    if (block.type === 'heading') break;
+  }
+  return introduction;
 }
 
 function readMentionEntries(blocks, index, codesByBlock) {
   const block = blocks[index];
-  return readMentions(block.cells?.join('. ').replaceAll('\n', ' ') ?? block.text).map((mention) => {
+  return readMentions(block).map((mention) => {
     const body = mention.explanation.endsWith(':') ? collectBody(blocks, index, mention, codesByBlock) : [];
-    return createEntry('mention', mention.codes, mention.explanation, [block, ...body]);
+    const entry = createEntry('mention', mention.codes, mention.explanation, [block, ...body]);
+    const isBare =
+      body.length === 0 &&
+      block.type !== 'tableRow' &&
+      mention.explanation.length <= MAX_TITLE_LENGTH &&
+      !CONDITION_PATTERN.test(mention.explanation);
+    const introduction = isBare ? collectIntroduction(blocks, index, codesByBlock) : [];
+    return {
+      ...entry,
+      blocks: [...introduction.flatMap(convertBlock), ...entry.blocks],
+      sourceBlocks: [...entry.sourceBlocks, ...introduction],
+    };
   });
 }
 

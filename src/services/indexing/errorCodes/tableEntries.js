@@ -25,9 +25,11 @@ import { convertCell } from './passageBlocks.js';
 
 const MIN_CODE_SHARE = 0.5;
 const MIN_SYMPTOM_SHARE = 0.5;
+const MIN_DETAIL_NUMBER_LENGTH = 3;
 const MAX_SYMPTOM_CELL_LENGTH = 220;
 const MISREAD_CODE_PATTERN = /^([EF][-:.]?)([\dOoIlSZB]{1,3})$/;
 const LIST_CODE_PATTERN = /^.{2,3}$|\d/;
+const INSTRUCTION_PATTERN = /^(?:\d\. )?(?:press|hold|drücken|appuye)/i;
 const ORDINAL_HEADER_PATTERN = /^(?:no|nr|n°|#|item|pos)\.?$/i;
 
 function isDistinctCode(code) {
@@ -134,6 +136,7 @@ function readSymptomCell(row, columnIndex, isAboutFaults) {
       columnIndex,
     };
   }
+  if (INSTRUCTION_PATTERN.test(text)) return null;
   const codes = namedCodes.filter(
     (code) => (isAboutFaults && hasErrorPrefix(code)) || DISPLAY_CUE_PATTERN.test(text),
   );
@@ -155,6 +158,22 @@ function readLabel(row, codeColumn, isAboutFaults) {
     .find(Boolean);
 }
 
+/** A fault can have a second code, for another display or as its detail number. */
+function readSecondaryCodes(row, columns, label) {
+  return columns
+    .filter(
+      (column) =>
+        column.columnIndex !== label.columnIndex &&
+        CODE_HEADER_PATTERN.test(column.header) &&
+        (column.hasCodes || column.hasNumbers),
+    )
+    .flatMap((column) => parseCodeCell(row.cells[column.columnIndex]))
+    .filter(
+      (code) =>
+        isDistinctCode(code) || (code.length >= MIN_DETAIL_NUMBER_LENGTH && classifyCode(code) === 'number'),
+    );
+}
+
 function readExplanationCells(row, label) {
   return row.cells.map((text, index) => (index === label.columnIndex ? label.explanation : text));
 }
@@ -168,11 +187,36 @@ function inheritRemedy(cells, previousCells, columns) {
 }
 
 function convertCells(cells) {
-  return cells.filter((text) => WORD_PATTERN.test(text)).flatMap(convertCell);
+  return cells
+    .filter((text) => WORD_PATTERN.test(text) && classifyCode(text) !== 'mixed')
+    .flatMap(convertCell);
+}
+
+function isTransposed([{ cells }, ...otherRows]) {
+  const hasErrorCode = (text) => parseCodeLabel(text).some(hasErrorPrefix);
+  return (
+    otherRows.length > 0 &&
+    cells.length > 2 &&
+    cells.slice(1).every(hasErrorCode) &&
+    !otherRows[0].cells.some(hasErrorCode)
+  );
+}
+
+/** Reads a table whose first row holds the codes, each explained by the cells below it. */
+function readTransposedEntries([codeRow, ...otherRows]) {
+  return codeRow.cells
+    .map((text, index) => ({
+      codes: parseCodeLabel(text).filter(hasErrorPrefix),
+      source: 'definition',
+      blocks: convertCells(otherRows.map((row) => row.cells[index])),
+      sourceBlocks: [codeRow, ...otherRows],
+    }))
+    .filter((entry) => entry.blocks.length > 0);
 }
 
 /** Returns { codes, source, blocks, sourceBlocks } for each row of `rows` that explains a code. */
 export function readTableEntries(rows) {
+  if (isTransposed(rows)) return readTransposedEntries(rows);
   const columns = rows[0].cells.map((_, columnIndex) => describeColumn(rows, columnIndex));
   const codeColumn = findCodeColumn(rows, columns);
   const isAboutFaults = isFaultTable(rows, columns);
@@ -184,7 +228,7 @@ export function readTableEntries(rows) {
     if (label) {
       previousCells = inheritRemedy(readExplanationCells(row, label), previousCells, columns);
       openEntry = {
-        codes: label.codes,
+        codes: [...label.codes, ...readSecondaryCodes(row, columns, label)],
         source: 'definition',
         blocks: convertCells(previousCells),
         sourceBlocks: [row],

@@ -6,7 +6,8 @@ import { collectCompounds } from './paragraphs.js';
 import { createRunningTextFilter } from './runningText.js';
 
 /**
- * Converts [{ pageNumber, language, layout }] to [{ pageNumber, language, isNavigationPage, isRecognized, blocks }].
+ * Converts [{ pageNumber, language, layout }] to
+ * [{ pageNumber, language, isNavigationPage, isRecognized, runningText, blocks }].
  * A block is { type: 'heading' | 'paragraph' | 'listItem' | 'tableRow', text, box, isWarning }, with `level` for
  * a heading, `marker` for a list item, and `cells` and perhaps `columnHeaders` for a table row.
  */
@@ -21,7 +22,7 @@ export async function analyzeManualStructure(pages) {
   const compounds = collectCompounds(allLines);
   const textLayerBodySize = measureBodySize(allLines.filter((line) => line.font !== null));
   await yieldControl();
-  const removeRunningText = createRunningTextFilter(pageLines);
+  const separateRunningText = createRunningTextFilter(pageLines);
 
   const structuredPages = [];
   let previousTable;
@@ -30,7 +31,7 @@ export async function analyzeManualStructure(pages) {
     // The scale of a photograph changes from page to page.
     const isRecognized = Boolean(layout) && isRecognizedLayout(layout);
     const manualBodySize = isRecognized ? measureBodySize(pageLines[pageIndex]) : textLayerBodySize;
-    const lines = removeRunningText(pageIndex, manualBodySize);
+    const { lines, runningText } = separateRunningText(pageIndex, manualBodySize);
     const { blocks, lastTable } = readPageBlocks(lines, { compounds, manualBodySize, previousTable });
     previousTable = lastTable;
     structuredPages.push({
@@ -38,6 +39,7 @@ export async function analyzeManualStructure(pages) {
       language,
       isNavigationPage: isNavigationPage(lines),
       isRecognized,
+      runningText,
       blocks,
     });
   }

@@ -1,5 +1,6 @@
 import { compareByCenterY, getLast, overlapsHorizontally, measureBounds, uniteBoxes } from './geometry.js';
 import { assembleLines } from './lineFragments.js';
+import { separateOverlays } from './overlays.js';
 import { measurePageStyle } from './pageLines.js';
 import { appendWrappedText } from './paragraphs.js';
 import { isTitleLine, splitIntoRegions } from './regions.js';
@@ -7,6 +8,7 @@ import { readTable } from './tableBlocks.js';
 import { readTextBlocks } from './textBlocks.js';
 import { LOWER_CASE_START_PATTERN, SENTENCE_END_PATTERN } from './vocabulary.js';
 
+const MAX_TABLE_INTERRUPTION = 3;
 const MIN_BROKEN_SENTENCE_LENGTH = 30;
 
 /** Joins regions of text that follow each other down one column, so that no paragraph is cut between them. */
@@ -51,7 +53,7 @@ function appendColumnBlocks(blocks, columnBlocks, compounds) {
  * manual, and `previousTable` is the `lastTable` of the page before.
  */
 export function readPageBlocks(pageLines, { compounds, manualBodySize, previousTable }) {
-  const lines = assembleLines(pageLines);
+  const [lines, ...overlays] = separateOverlays(pageLines).map(assembleLines);
   if (lines.length === 0) return { blocks: [], lastTable: undefined };
   const style = { ...measurePageStyle(lines), compounds, manualBodySize };
 
@@ -59,7 +61,9 @@ export function readPageBlocks(pageLines, { compounds, manualBodySize, previousT
   let openTable = previousTable;
   const items = splitIntoRegions(lines, style).flatMap((region) => {
     if (region.lines) {
-      if (region.lines.some((line) => isTitleLine(line, style))) openTable = undefined;
+      const endsTable =
+        region.lines.length > MAX_TABLE_INTERRUPTION || region.lines.some((line) => isTitleLine(line, style));
+      if (endsTable) openTable = undefined;
       return [region];
     }
     const { items: tableItems, table } = readTable(region, style, openTable);
@@ -74,5 +78,8 @@ export function readPageBlocks(pageLines, { compounds, manualBodySize, previousT
     if (item.lines) appendColumnBlocks(blocks, readTextBlocks(item.lines, style, precedesTable), compounds);
     else blocks.push(item);
   });
+  // An overlay is a note, so no size makes it a heading.
+  for (const overlay of overlays)
+    blocks.push(...readTextBlocks(overlay, { ...style, bodySize: Infinity }, false));
   return { blocks, lastTable };
 }

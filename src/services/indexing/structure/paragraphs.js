@@ -1,3 +1,4 @@
+import { EXPLANATION_LABEL_PATTERN } from '../errorCodes/codeContext.js';
 import { isCodeLine, startsWithCode } from '../errorCodes/codeSyntax.js';
 import { getCenterY, getLast, groupIntoLevels, joinLines, splitIntoGroups } from './geometry.js';
 import {
@@ -48,6 +49,7 @@ function startsWithLabel({ text }) {
   return (
     WARNING_LABEL_PATTERN.test(text) ||
     NOTE_LABEL_PATTERN.test(text) ||
+    EXPLANATION_LABEL_PATTERN.test(text) ||
     SECTION_NUMBER_PATTERN.test(text) ||
     startsWithCode(text)
   );

@@ -11,7 +11,8 @@ const MIN_LARGER_RATIO = 1.15;
 const MAX_SMALLER_RATIO = 0.8;
 const MIN_MEASURABLE_LENGTH = 4;
 const MIN_BODY_LINE_LENGTH = 15;
-const MISREAD_BULLET_PATTERN = /^(?:[+.°¢©®=~emox]|[*»:3]k|[I[D]?>) (?=[A-ZÀ-Þ][a-zà-ÿ'’])|^[+.°¢©®]$/;
+const MISREAD_BULLET_PATTERN =
+  /^(?:[+.°¢©®=~«€#&:] ?|[emox] |[*»:3][k*%] |[I[D]?> )(?=[^»]*$)(?=[A-ZÀ-Þ][a-zà-ÿ'’])|^[+.°¢©®]$/;
 const MISREAD_SIGN_PATTERN =
   /^\S{1,3} (?=(?:WARNING|CAUTION|DANGER|WARNUNG|VORSICHT|ACHTUNG|AVERTISSEMENT|ATTENTION|NOTE|HINWEIS)\b)/;
 const CAPITAL_PATTERN = /[A-ZÀ-Þ]/g;

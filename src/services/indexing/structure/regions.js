@@ -14,6 +14,7 @@ import { isCodeLine } from '../errorCodes/codeSyntax.js';
 import { SECTION_NUMBER_PATTERN, WORD_PATTERN } from './vocabulary.js';
 
 const MIN_TITLE_SIZE_RATIO = 1.18;
+const MAX_JUSTIFIED_LEVEL_COUNT = 6;
 const MIN_TITLE_LENGTH = 6;
 
 /** A header that is centred above its column can leave a gutter of its own; this joins the two again. */
@@ -62,12 +63,24 @@ function splitTable(columns, style) {
   return [{ rows: splitIntoRows(allColumns, style), columnBounds: allColumns.map(measureBounds) }];
 }
 
+/** The word gaps of justified text can line up over a few lines. Its words are still drawn from left to right. */
+function isReadAcross(lines) {
+  const levels = groupIntoLevels(lines);
+  const isInOrder = (level) =>
+    level.every((line, index) => index === 0 || line.order > level[index - 1].order);
+  const isConsecutive = (level, index) => index === 0 || level[0].order > getLast(levels[index - 1]).order;
+  return (
+    levels.length === 1 ||
+    (levels.length <= MAX_JUSTIFIED_LEVEL_COUNT && levels.every(isInOrder) && levels.every(isConsecutive))
+  );
+}
+
 function splitColumns(lines, style) {
   const columns = mergeHeaderColumns(splitAtGutters(lines, style.bodySize));
   if (columns.length === 1) return [{ lines }];
   const groups = groupColumns(columns, style);
   if (groups.length === 1) return splitTable(groups[0], style);
-  if (groupIntoLevels(lines).length === 1) return [{ lines }];
+  if (groups.length === columns.length && isReadAcross(lines)) return [{ lines }];
   return groups.flatMap((group) => splitIntoRegions(group.flat().sort(compareByCenterY), style));
 }
 

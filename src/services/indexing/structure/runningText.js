@@ -67,7 +67,7 @@ export function removePageNumbers(lines) {
 }
 
 /**
- * Returns a function that gives the lines of pageLines[pageIndex] without running text.
+ * Returns a function that splits pageLines[pageIndex] into { lines, runningText }.
  * A repeated chapter title stays on the first page of its chapter.
  */
 export function createRunningTextFilter(pageLines) {
@@ -92,13 +92,15 @@ export function createRunningTextFilter(pageLines) {
 
   return (pageIndex, bodySize) => {
     const lines = pageLines[pageIndex];
-    return removePageNumbers(
-      lines.filter(
-        (line) =>
-          !isRepeated(line, pageIndex) ||
-          !canBeRunningText(line, lines) ||
-          opensChapter(line, pageIndex, bodySize),
-      ),
+    const runningLines = lines.filter(
+      (line) =>
+        isRepeated(line, pageIndex) &&
+        canBeRunningText(line, lines) &&
+        !opensChapter(line, pageIndex, bodySize),
     );
+    return {
+      lines: removePageNumbers(lines.filter((line) => !runningLines.includes(line))),
+      runningText: runningLines.map((line) => line.text).join(' '),
+    };
   };
 }

@@ -8,7 +8,7 @@ import {
   measureBounds,
   splitIntoGroups,
 } from './geometry.js';
-import { groupIntoParagraphs } from './paragraphs.js';
+import { continuesSentence, groupIntoParagraphs } from './paragraphs.js';
 import { CODE_HEADER_PATTERN, isColumnHeaderText, REMEDY_HEADER_PATTERN } from './vocabulary.js';
 
 const ALIGNMENT_TOLERANCE = 0.35;
@@ -75,7 +75,7 @@ function hasCenteredPartner(cell, paragraphs, { minTop, maxBottom }, tolerance) 
 }
 
 /** Counts the `cells` (bounds) that are beside the column `other`, and those of them that line up with it. */
-function countAlignedCells(cells, other, size) {
+function countAlignedCells(cells, other, size, starts = other.paragraphs) {
   const tolerance = ALIGNMENT_TOLERANCE * size;
   let besideCount = 0;
   let alignedCount = 0;
@@ -86,7 +86,7 @@ function countAlignedCells(cells, other, size) {
       minTop: cells[index - 1]?.bottom ?? -Infinity,
       maxBottom: cells[index + 1]?.top ?? Infinity,
     };
-    const isTopAligned = other.paragraphs.some(({ top }) => Math.abs(top - cell.top) <= tolerance);
+    const isTopAligned = starts.some(({ top }) => Math.abs(top - cell.top) <= tolerance);
     if (isTopAligned || hasCenteredPartner(cell, other.paragraphs, limits, tolerance)) alignedCount += 1;
   });
   return { alignedCount, alignedShare: alignedCount / Math.max(1, besideCount) };
@@ -125,18 +125,23 @@ function areRowsAligned(left, right, style) {
   return alignedCount >= minCount && alignedShare >= minShare;
 }
 
+/** One-line cells of equal length look like one paragraph, so a code may face any line that starts a sentence. */
+function countAlignedCodes(codeColumn, other, style) {
+  const starts = other.lines.filter(
+    (line, index) => index === 0 || !continuesSentence(other.lines[index - 1], line),
+  );
+  return countAlignedCells(codeColumn.codeLines, other, style.bodySize, starts);
+}
+
 /** A code next to text is seldom chance, so less evidence is needed than between two columns of text. */
 function areCodesAligned(table, column, style) {
   const previous = getLast(table);
   if (column.hasCodes && column.codeLines.length >= MIN_ROW_COUNT && column.width < previous.width) {
-    return (
-      countAlignedCells(column.codeLines, previous, style.bodySize).alignedShare >=
-      MIN_ALIGNED_SHARES.drawnByColumn
-    );
+    return countAlignedCodes(column, previous, style).alignedShare >= MIN_ALIGNED_SHARES.drawnByColumn;
   }
   const codeColumn = table.find(({ hasCodes }) => hasCodes);
   if (!codeColumn || column.hasCodes || column.width < codeColumn.width / 2) return false;
-  const { alignedCount, alignedShare } = countAlignedCells(codeColumn.codeLines, column, style.bodySize);
+  const { alignedCount, alignedShare } = countAlignedCodes(codeColumn, column, style);
   if (codeColumn === previous && table.length === 1) return alignedShare >= MIN_ALIGNED_SHARES.besideCodes;
   const isWithinTable =
     column.lines.length <= MAX_LINE_COUNT_RATIO * previous.lines.length &&

@@ -14,6 +14,7 @@ const MAX_MISALIGNMENT = 1.2;
 const MIN_PADDING = 0.15;
 const MAX_COUNTED_GAP = 0.8;
 const MIN_KEY_GAP = 0.4;
+const MIN_WIDE_KEY_GAP = 1.8;
 const MAX_WRAP_GAP = 0.5;
 
 const MAX_ROW_LEVEL_COUNT = 60;
@@ -23,6 +24,7 @@ const VALUE_PATTERN = /^(?:[A-Za-z.]{1,7} )?\d.{0,24}$/;
 const SCORES = {
   gap: 1.5,
   keyGap: 2,
+  wideKeyGap: 5,
   drawnRowStart: 3,
   drawnAcross: -1,
   newKey: 0.8,
@@ -45,7 +47,7 @@ function findKeyColumnIndex(columns) {
     ? codeIndex
     : Math.max(
         0,
-        columns.findIndex((lines) => lines.length > 1),
+        columns.findIndex((lines) => lines.filter(({ text }) => !isColumnHeaderText(text)).length > 1),
       );
 }
 
@@ -61,6 +63,7 @@ function createLevels(columns, size) {
 
 function scoreKeyBreak(above, below, style) {
   const extraGap = measureExtraGap(above, below, style);
+  if (extraGap > MIN_WIDE_KEY_GAP) return SCORES.wideKeyGap;
   if (extraGap > MAX_WRAP_GAP) return SCORES.keyGap;
   if (continuesSentence(above, below)) return SCORES.splitKeySentence;
   if (extraGap > MIN_KEY_GAP) return SCORES.keyGap;

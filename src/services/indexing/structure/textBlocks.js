@@ -20,25 +20,32 @@ const LEVEL_SIZE_RATIOS = [1.65, 1.27, 1.08];
 // Gaps are in font sizes beyond the leading.
 const MIN_GAP_ABOVE_PLAIN_HEADING = 0.5;
 const MAX_GAP_BELOW_PLAIN_HEADING = 1.2;
+const GAP_TOLERANCE = 0.2;
 const MAX_WARNING_GAP = 0.9;
 const MAX_WARNING_BLOCK_COUNT = 8;
 
 const CLOSED_SENTENCE_PATTERN = /(?:[^.]\.|[,;。])$/;
 const CAPITALS_PATTERN = /^[^a-zß-ÿ]*[A-ZÀ-Þ]{4}[^a-zß-ÿ]*$/;
-const PLAIN_TITLE_PATTERN = /^[A-ZÀ-Þ][^:=]*[a-zß-ÿ)?]$/;
+const PLAIN_TITLE_PATTERN = /^(?:\d{1,2} )?[A-ZÀ-Þ][^:=]*[a-zß-ÿ)?]$/;
 
 function isEmphasized({ lines }, next, style) {
   return lines.every((line) => !style.bodyFonts.includes(line.font)) && next?.lines[0].font !== lines[0].font;
 }
 
+function isPlainTitle({ lines, text, gapAbove }) {
+  return (
+    lines.length === 1 &&
+    text.length <= MAX_PLAIN_HEADING_LENGTH &&
+    PLAIN_TITLE_PATTERN.test(text) &&
+    gapAbove >= MIN_GAP_ABOVE_PLAIN_HEADING
+  );
+}
+
 /** Without font hints, a short line with space above and text close below is taken for a heading. */
 function isPlainHeading(paragraph, next) {
   return (
-    paragraph.lines.length === 1 &&
-    paragraph.text.length <= MAX_PLAIN_HEADING_LENGTH &&
-    PLAIN_TITLE_PATTERN.test(paragraph.text) &&
-    paragraph.gapAbove >= MIN_GAP_ABOVE_PLAIN_HEADING &&
-    next.gapAbove <= Math.min(paragraph.gapAbove, MAX_GAP_BELOW_PLAIN_HEADING) &&
+    isPlainTitle(paragraph) &&
+    next.gapAbove <= Math.min(paragraph.gapAbove + GAP_TOLERANCE, MAX_GAP_BELOW_PLAIN_HEADING) &&
     (next.lines[0].marker !== null || next.text.length > paragraph.text.length)
   );
 }
@@ -54,13 +61,29 @@ function isHeading(paragraph, next, style) {
   if (CLOSED_SENTENCE_PATTERN.test(text)) {
     // Troubleshooting lists state each problem as an emphasized sentence above its remedies.
     const headsBullets = marker === null && next?.lines[0].marker === '•';
-    return headsBullets && lines.length === 1 && isEmphasized(paragraph, next, style);
+    return (
+      (headsBullets || SECTION_NUMBER_PATTERN.test(text)) &&
+      lines.length === 1 &&
+      isEmphasized(paragraph, next, style)
+    );
   }
   if (isLarge || SECTION_NUMBER_PATTERN.test(text)) return true;
   if (LOWER_CASE_START_PATTERN.test(text) && !isCodeLine(text)) return false;
   if (size >= MIN_LARGE_SIZE_RATIO * style.bodySize && marker === null) return true;
-  if (!next) return marker === null && paragraph.precedesTable && isEmphasized(paragraph, next, style);
-  if (marker !== null) return next.lines[0].marker !== marker && isEmphasized(paragraph, next, style);
+  if (!next)
+    return (
+      marker === null &&
+      paragraph.precedesTable &&
+      (isEmphasized(paragraph, next, style) || isPlainTitle(paragraph))
+    );
+  if (marker === '•') return next.lines[0].marker !== marker && isEmphasized(paragraph, next, style);
+  if (marker !== null) {
+    const headsText =
+      style.isRecognized &&
+      next.lines[0].marker?.slice(-1) !== marker.slice(-1) &&
+      isPlainHeading(paragraph, next);
+    return headsText || isEmphasized(paragraph, next, style);
+  }
   if (isEmphasized(paragraph, next, style)) return true;
   if (CAPITALS_PATTERN.test(text))
     return lines.length < MAX_HEADING_LINE_COUNT && !CAPITALS_PATTERN.test(next.text);

@@ -1,11 +1,11 @@
 // The few words and marks that the layout rules recognize, in English, German and French.
 
-const BULLET = String.raw`[•·●○◦▪■□◆◇♦▶►▸▷➢➤→⇒✓✔✻❖☛☞\u0250-\u02af\u2700-\u2775\ue000-\uf8ff]`;
+const BULLET = String.raw`[•·‣⁃∙⋅・※★☆♦⚪⚫→⇒☛☞\u0250-\u02af\u25a0-\u25ff\u2700-\u2775\u2794-\u27bf\u2b1b-\u2b2f\ue000-\uf8ff]`;
 const DASH_BULLET = String.raw`[-–—*>»]`;
 const STEP_NUMBER = String.raw`\(?\d{1,2}[.)*]|\(?[a-h]\)|[a-h]\.|[①-⑳❶-❿]`;
 
 export const LIST_ITEM_PATTERN = new RegExp(
-  String.raw`^(?:(?:${BULLET}\s*)+|${DASH_BULLET}(?:\s+|(?=[A-ZÀ-Þ][a-zà-ÿ]))|(${STEP_NUMBER})(?:\s+|(?=[A-ZÀ-Þ][a-zà-ÿ])))(?=\S)`,
+  String.raw`^(?:(?:${BULLET}\s*)+|${DASH_BULLET}(?:\s+|(?=[A-ZÀ-Þ][a-zà-ÿ]))|(${STEP_NUMBER})(?:\s+|(?=[A-ZÀ-Þ][A-Za-zà-ÿ])))(?=\S)`,
 );
 export const LONE_BULLET_PATTERN = new RegExp(`^(?:${BULLET}|${DASH_BULLET}|[g-z§¨Øü])$`);
 export const LONE_STEP_NUMBER_PATTERN = new RegExp(`^(?:${STEP_NUMBER})$`);
@@ -23,7 +23,7 @@ const createLabelPattern = (words) => new RegExp(String.raw`^[⚠!\s]*(?:${words
 export const WARNING_LABEL_PATTERN = createLabelPattern(WARNING_WORDS);
 export const NOTE_LABEL_PATTERN = createLabelPattern(NOTE_WORDS);
 export const HAZARD_PATTERN =
-  /^(?:(?:WARNING|CAUTION|DANGER|WARNUNG|VORSICHT|ACHTUNG|AVERTISSEMENT|ATTENTION)\s|(?:Risk|Danger) of |(?:Risques?|Danger) d|[A-Z][a-z]+ hazard\b|[A-ZÄÖÜ][a-zäöüß]+gefahr\b)/;
+  /^(?:(?:WARNING|CAUTION|DANGER|WARNUNG|VORSICHT|ACHTUNG|AVERTISSEMENT|ATTENTION)\s|(?:Warning|Caution|Achtung|Vorsicht) [A-Z]|(?:Risk|Danger) of |(?:Risques?|Danger) d|[A-Z][a-z]+ hazard\b|[A-ZÄÖÜ][a-zäöüß]+gefahr\b)/;
 
 const CODE_HEADER_WORDS = String.raw`codes?|error|fault (?:no|number)|display(?:ed)?|indication|fehler-?(?:code|nummer|meldung|nr)|fehleranzeige|st[öo]rungs?-?(?:code|nummer)|anzeige|affichage|erreur|alarm|messages?|meldung`;
 const FAULT_HEADER_WORDS = String.raw`problems?|symptoms?|faults?|trouble|issue|malfunction|failure|st[öo]rung(?:en)?|fehler|probl[èe]mes?|sympt[ôo]mes?|pannes?|anomalies?|d[ée]fauts?`;
