@@ -1,18 +1,39 @@
+import { FAKE_LINKS } from '../../../dev/standIns/httpAdapter.js';
+import { createProductLink } from '../../../src/services/products/productLink.js';
 import { openPreview, setControls } from '../../preview/previewPage.js';
 import { scene } from '../scene.js';
 
 const READ_TIMEOUT_MILLISECONDS = 120_000;
+const LONG_PRODUCT_NAME = 'The slimline dishwasher in the holiday cottage by the lake, next to the boiler';
+const DELETED_PRODUCT_ID = '0b0e7f5c-3d1a-4c55-9f43-2f6a1d7e8c90';
+
+function waitUntilRead(page) {
+  return page
+    .getByRole('progressbar')
+    .first()
+    .waitFor({ state: 'hidden', timeout: READ_TIMEOUT_MILLISECONDS });
+}
 
 function createControls(page, t) {
   const pressButton = (name) => page.getByRole('button', { name }).first().click();
+  const goBack = () =>
+    page
+      .getByRole('button', { name: t('actions.back'), exact: true })
+      .last()
+      .click();
   return {
     pressButton,
     openTab: (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).click(),
-    goBack: () =>
-      page
-        .getByRole('button', { name: t('actions.back'), exact: true })
-        .last()
-        .click(),
+    goBack,
+    async addProductWithLink(name, link) {
+      await pressButton(t('products:addProduct'));
+      await page.getByRole('textbox', { name: t('products:fields.name'), exact: true }).fill(name);
+      await page.getByRole('radio', { name: t('products:sources.link') }).click();
+      await page.getByLabel(t('products:link.label')).fill(link);
+      await pressButton(t('products:form.save'));
+      await page.getByRole('heading', { name }).waitFor();
+      await goBack();
+    },
     async selectScope(name) {
       await pressButton(t('ask:scope.label', { name: '' }));
       await page.getByRole('radio', { name }).click();
@@ -33,10 +54,7 @@ async function openSampleAsk(page, t, parameters) {
   const controls = createControls(page, t);
   await controls.openTab('Ask');
   await page.getByLabel(t('ask:composer.label')).waitFor({ timeout: READ_TIMEOUT_MILLISECONDS });
-  await page
-    .getByRole('progressbar')
-    .first()
-    .waitFor({ state: 'hidden', timeout: READ_TIMEOUT_MILLISECONDS });
+  await waitUntilRead(page);
   return controls;
 }
 
@@ -44,10 +62,18 @@ scene('ask without manuals', async ({ page, t, capture }) => {
   await openPreview(page);
   await createControls(page, t).openTab('Ask');
   await capture('ask-no-manuals');
+  await page.evaluate(
+    (url) => window.dogear.adapters.appLinks.openLink(url),
+    createProductLink(DELETED_PRODUCT_ID),
+  );
+  await capture('ask-deleted-product');
 });
 
 scene('ask', async ({ page, t, capture }) => {
-  const { pressButton, goBack, selectScope, sendQuestion } = await openSampleAsk(page, t);
+  const { pressButton, goBack, openTab, selectScope, sendQuestion, addProductWithLink } = await openSampleAsk(
+    page,
+    t,
+  );
   await capture('ask-welcome');
 
   await pressButton(t('ask:scope.label', { name: '' }));
@@ -74,10 +100,21 @@ scene('ask', async ({ page, t, capture }) => {
   await sendQuestion('How do I add rinse aid?');
   await capture('ask-model-wording');
 
+  await openTab('Home');
+  await setControls(page, { network: 'offline' });
+  await addProductWithLink(LONG_PRODUCT_NAME, FAKE_LINKS.pdf);
+  await openTab('Ask');
+  await selectScope(LONG_PRODUCT_NAME);
+  await capture('ask-still-reading');
   await selectScope(t('allProducts'));
-  await sendQuestion('E1');
+  await capture('ask-still-reading-notice');
+  await setControls(page, { network: 'online' });
+  await waitUntilRead(page);
+  await sendQuestion('E7');
   await capture('ask-several-products');
-  await pressButton(t('ask:deleteQuestion', { text: 'E1' }));
+  await pressButton(t('ask:codes.title'));
+  await capture('ask-error-codes-all-products');
+  await goBack();
   await page.getByLabel(t('ask:composer.label')).fill('Why is it so loud? '.repeat(28));
   await capture('ask-too-long');
 

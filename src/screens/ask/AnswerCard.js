@@ -11,6 +11,7 @@ import { Touchable } from '../../components/common/Touchable.js';
 import { useAction } from '../../hooks/useAction.js';
 import { joinDetails } from '../../locales/formatters.js';
 import { formatAnswerText } from '../../services/answers/formatAnswerText.js';
+import { splitRemedyIntoSteps } from '../../services/answers/remedySteps.js';
 import { SIZES, SPACING } from '../../styles/tokens.js';
 import { TranslationFailure, TranslationStatus } from '../translation/TranslationStatus.js';
 import { PassageView } from './PassageView.js';
@@ -19,12 +20,13 @@ import { PassageView } from './PassageView.js';
 function selectShownPassage(passage, translation, showsManualWords) {
   const { heading, blocks, generatedBlocks, language } = translation ?? passage;
   const isGenerated = Boolean(generatedBlocks) && !showsManualWords;
+  const manualBlocks = passage.code ? splitRemedyIntoSteps(blocks) : blocks;
   return {
     ...passage,
     language,
     heading,
     isGenerated,
-    blocks: isGenerated ? generatedBlocks : blocks,
+    blocks: isGenerated ? generatedBlocks : manualBlocks,
     citations: isGenerated ? passage.generatedCitations : passage.citations,
   };
 }

@@ -9,10 +9,10 @@ import { QueryFallback } from '../../components/common/StateView.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { listProducts } from '../../services/products/products.js';
 import { SPACING } from '../../styles/tokens.js';
-import { DeletedProductState, NoManualsState, ReadingState, StatePane, WelcomeState } from './AskStates.js';
+import { DeletedProductState, NoManualsState, ReadingState, StatePane } from './AskStates.js';
 import { History } from './History.js';
 import { ScopeButton } from './ScopeButton.js';
-import { Suggestions } from './Suggestions.js';
+import { SuggestionChips, useSuggestedQuestions, Welcome } from './Suggestions.js';
 import { useCitableManuals } from './useCitableManuals.js';
 import { useConversation } from './useConversation.js';
 
@@ -36,6 +36,8 @@ function Conversation({ product, products, manuals, conversation, ...screenProps
   const hasReadyManual = readyManualCount > 0;
   const unreadManual = scopeManuals.find((manual) => manual.status !== 'ready' && manual.status !== 'failed');
   const hasHistory = historyQuery.data.length > 0 || pendingQuestion !== null;
+  const productId = product?.id ?? null;
+  const suggestions = useSuggestedQuestions(productId, readyManualCount);
   useRouteQuestion(screenProps, hasReadyManual && !isAsking, submitQuestion);
 
   function renderManualState(isCompact) {
@@ -51,19 +53,19 @@ function Conversation({ product, products, manuals, conversation, ...screenProps
   return (
     <>
       {hasHistory ? (
-        <History key={product?.id} conversation={conversation} manuals={manuals} />
+        <History key={productId} conversation={conversation} manuals={manuals} />
       ) : (
         <StatePane>
-          <WelcomeState />
+          <Welcome suggestions={suggestions} onAsk={submitQuestion} />
         </StatePane>
       )}
       <View style={styles.footer}>
         {manualNotice && <View style={styles.notice}>{manualNotice}</View>}
         {hasReadyManual && (
           <>
-            <Suggestions
-              productId={product?.id ?? null}
-              readyManualCount={readyManualCount}
+            <SuggestionChips
+              productId={productId}
+              suggestions={hasHistory ? suggestions : []}
               onAsk={submitQuestion}
             />
             <Composer

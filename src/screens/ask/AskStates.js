@@ -21,13 +21,6 @@ export function StatePane({ children }) {
   );
 }
 
-export function WelcomeState() {
-  const { t } = useTranslation('ask');
-  return (
-    <StateView icon="message-question-outline" title={t('welcome.title')} message={t('welcome.message')} />
-  );
-}
-
 export function DeletedProductState({ onAskAllProducts }) {
   const { t } = useTranslation('ask');
   return (

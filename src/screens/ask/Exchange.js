@@ -37,14 +37,15 @@ function SavedAnswer({ question, manuals }) {
 
 function CodeSuggestion({ question, onAsk }) {
   const { t } = useTranslation('ask');
+  const title = t('didYouMean.title', { codes: question.suggestedCodes.join(t('didYouMean.separator')) });
   return (
-    <MessageBubble icon="help-circle-outline" title={t('didYouMean.title')} message={t('didYouMean.message')}>
-      <ChipGroup role="group" label={t('didYouMean.title')}>
+    <MessageBubble icon="help-circle-outline" title={title} message={t('didYouMean.message')}>
+      <ChipGroup role="group" label={title}>
         {question.suggestedCodes.map((code) => (
           <Chip
             key={code}
             icon="alert-circle-outline"
-            label={code}
+            label={t('didYouMean.action', { code })}
             onPress={() => onAsk(t('didYouMean.question', { code }), question.productId)}
           />
         ))}

@@ -9,7 +9,7 @@ import { askQuestion, HISTORY_PAGE_SIZE, listQuestions } from '../../services/an
 
 function describeReply(question, t) {
   if (question.kind === 'notFound') return t('notFound.title');
-  return question.kind === 'codeSuggestion' ? t('didYouMean.title') : t('answerReady');
+  return question.kind === 'codeSuggestion' ? t('didYouMean.message') : t('answerReady');
 }
 
 /**

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { ButtonRow } from '../../components/common/ButtonRow.js';
+import { RowCard } from '../../components/common/Card.js';
 import { playSuccessHaptic } from '../../components/common/feedback.js';
+import { ListRow } from '../../components/common/ListRow.js';
 import { Notice } from '../../components/common/Notice.js';
 import { usePalette } from '../../context/PaletteContext.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
@@ -55,10 +57,11 @@ export function PackOffer({ languages, onInstalled, children = null }) {
     );
   }
   if (state === 'downloading') {
+    const spinner = <ActivityIndicator aria-label={texts.title} color={palette.textAccent} />;
     return (
-      <Notice {...texts} icon="download">
-        <ActivityIndicator aria-label={texts.title} color={palette.textAccent} />
-      </Notice>
+      <RowCard>
+        <ListRow icon="download" title={texts.title} subtitle={texts.message} trailing={spinner} />
+      </RowCard>
     );
   }
   return (

@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
-import { askQuestion } from '../../../src/services/answers/questions.js';
+import { FlatList } from 'react-native';
+import { askQuestion, HISTORY_PAGE_SIZE } from '../../../src/services/answers/questions.js';
 import { deleteManual } from '../../../src/services/manuals/manuals.js';
 import { addDishwasher, addDryer } from '../../support/askFixtures.js';
 import { renderAsk, sendQuestion } from '../../support/askScreen.js';
@@ -72,8 +73,8 @@ describe('an answer', () => {
   test('follows a tap on a look-alike code', async () => {
     await renderAsk({ seed: addDishwasher });
     await sendQuestion('error ES');
-    await screen.findByText('Did you mean');
-    await pressControl('E5');
+    await screen.findByText('Did you mean E5?');
+    await pressControl('Look up E5');
 
     expect(await screen.findByText(DRAIN_REMEDY)).toBeOnTheScreen();
   });
@@ -101,7 +102,7 @@ describe('the language model', () => {
     await sendQuestion(FILTER_QUESTION);
 
     expect(await screen.findByText('Worded by this phone’s AI, from your manual')).toBeOnTheScreen();
-    await pressControl('Show manual’s words');
+    await pressControl('Manual’s words');
     expect(screen.getByText(FILTER_STEP)).toBeOnTheScreen();
   });
 
@@ -148,6 +149,22 @@ describe('the composer', () => {
 });
 
 describe('the history', () => {
+  test('loads older questions when its top is reached', async () => {
+    await renderAsk({
+      async seed(context) {
+        await addDishwasher(context);
+        for (let index = 0; index <= HISTORY_PAGE_SIZE; index += 1)
+          await askQuestion(context, { text: 'bread' });
+      },
+    });
+    const [deleteButton] = await screen.findAllByRole('button', { name: 'Delete question: bread' });
+    const countLoadedQuestions = () => screen.UNSAFE_getByType(FlatList).props.data.length;
+
+    expect(countLoadedQuestions()).toBe(20);
+    fireEvent(deleteButton, 'endReached');
+    await waitFor(() => expect(countLoadedQuestions()).toBe(21));
+  });
+
   test('deletes a question', async () => {
     await renderAsk({ seed: addAnsweredQuestion });
     await pressControl(`Delete question: ${FILTER_QUESTION}`);

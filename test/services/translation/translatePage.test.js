@@ -59,6 +59,17 @@ test('returns the original text and the missing packs without downloading', asyn
   expect(await context.translator.listLanguagePacks()).toEqual(['en']);
 });
 
+test('reports a page that has not been read', async () => {
+  const context = await openLibraryWithGermanPack();
+  const { manual } = await addGermanCoffeeMachine(context);
+  await context.database.runStatement('UPDATE manualPages SET layoutJson = NULL');
+
+  expect(await translatePage(context, { manualId: manual.id, pageNumber: 1 })).toEqual({
+    status: 'unread',
+    blocks: [],
+  });
+});
+
 describe('the cache', () => {
   async function translatePhotoPage() {
     const context = await openLibraryWithGermanPack();
