@@ -24,6 +24,8 @@ const SYMBOL_CODE_CHARACTER_PATTERN =
 const SPLIT_LIGATURE_PATTERN =
   /(fl|(?<![wWhH]i-?|[dD]é|Pro)fi|(?<=\b(?:[Dd]i|[EeAa]|[Ss]u)|hau|[Ss]ou)ff) (?=[a-zà-ÿ])/g;
 
+const SUSPECT_TEXT_PATTERN = /f[fil] |[\uf020-\uf07e]/;
+
 function decodeGlyphIndex(character) {
   // pdf.js has already normalized the micro sign, which is glyph 181.
   const index = character.replace('\u03bc', '\u00b5').charCodeAt(0);
@@ -66,6 +68,7 @@ function decodeSymbolGlyphs(glyphs) {
 
 /** Restores symbol-font words and split ligatures. A lone symbol is a bullet or an icon, and stays. */
 export function repairLineText(text) {
+  if (!SUSPECT_TEXT_PATTERN.test(text)) return text;
   return text
     .replace(SYMBOL_WORD_PATTERN, decodeSymbolGlyphs)
     .replace(SYMBOL_CODE_CHARACTER_PATTERN, decodeSymbolGlyphs)

@@ -19,20 +19,24 @@ function findMostFrequent(runs, getKey) {
   return bestKey;
 }
 
-/** Converts an upright rectangle in points to fractions of the displayed page. */
-function createDisplayedBox({ left, top, right, bottom }, rotation, { width, height }) {
-  const [x, y, boxWidth, boxHeight] = {
-    0: [left, top, right - left, bottom - top],
-    90: [top, height - right, bottom - top, right - left],
-    180: [width - right, height - bottom, right - left, bottom - top],
-    270: [width - bottom, left, bottom - top, right - left],
-  }[rotation];
+function createFractionBox(x, y, width, height, viewport) {
   return {
-    x: roundFraction(x / width),
-    y: roundFraction(y / height),
-    width: roundFraction(boxWidth / width),
-    height: roundFraction(boxHeight / height),
+    x: roundFraction(x / viewport.width),
+    y: roundFraction(y / viewport.height),
+    width: roundFraction(width / viewport.width),
+    height: roundFraction(height / viewport.height),
   };
+}
+
+/** Converts an upright rectangle in points to fractions of the displayed page. */
+function createDisplayedBox({ left, top, right, bottom }, rotation, viewport) {
+  const length = right - left;
+  const size = bottom - top;
+  if (rotation === 90) return createFractionBox(top, viewport.height - right, size, length, viewport);
+  if (rotation === 180)
+    return createFractionBox(viewport.width - right, viewport.height - bottom, length, size, viewport);
+  if (rotation === 270) return createFractionBox(viewport.width - bottom, left, size, length, viewport);
+  return createFractionBox(left, top, length, size, viewport);
 }
 
 function createLine(runs, viewport, fontIndexes) {
@@ -44,7 +48,7 @@ function createLine(runs, viewport, fontIndexes) {
     top,
     bottom: top + mainRun.size,
   };
-  const fontName = findMostFrequent(runs, (run) => run.fontName);
+  const fontName = runs.length === 1 ? mainRun.fontName : findMostFrequent(runs, (run) => run.fontName);
   if (!fontIndexes.has(fontName)) fontIndexes.set(fontName, fontIndexes.size);
   return {
     text: joinRunTexts(runs),

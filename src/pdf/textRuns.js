@@ -37,20 +37,26 @@ function createTextRun(item, viewport) {
 
 function isOverprint(run, other) {
   const maxShift = MAX_OVERPRINT_SHIFT * run.size;
-  return Math.abs(run.left - other.left) < maxShift && Math.abs(run.baseline - other.baseline) < maxShift;
+  return (
+    Math.abs(run.left - other.left) < maxShift &&
+    Math.abs(run.baseline - other.baseline) < maxShift &&
+    run.text === other.text
+  );
 }
 
 /** Returns the readable runs of a page in drawing order. Text drawn twice (shadows, false bold) counts once. */
 export function createTextRuns(items, viewport) {
-  const runsByText = new Map();
+  const runsByBaseline = new Map();
   const runs = [];
   for (const item of items) {
     const run = createTextRun(item, viewport);
     if (!run) continue;
-    if (!runsByText.has(run.text)) runsByText.set(run.text, []);
-    const equalRuns = runsByText.get(run.text);
-    if (equalRuns.some((other) => isOverprint(run, other))) continue;
-    equalRuns.push(run);
+    const baseline = Math.round(run.baseline);
+    const isRepeated = (offset) =>
+      runsByBaseline.get(baseline + offset)?.some((other) => isOverprint(run, other));
+    if (isRepeated(0) || isRepeated(-1) || isRepeated(1)) continue;
+    if (!runsByBaseline.has(baseline)) runsByBaseline.set(baseline, []);
+    runsByBaseline.get(baseline).push(run);
     runs.push(run);
   }
   return decodeGlyphIndexFonts(runs);

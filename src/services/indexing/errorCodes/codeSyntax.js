@@ -18,6 +18,7 @@ const DISPLAY_LETTERS_PATTERN = new RegExp(
 const SHORT_WORD_PATTERN = /^[A-Za-z]{1,5}$/;
 
 const MAX_LABEL_LENGTH = 120;
+const LONG_WORD_PATTERN = /[a-zà-ÿ]{6}|[a-z]{3} [a-z]{4}/;
 const MAX_RANGE_SIZE = 100;
 const DECORATION_PATTERN = /["“”„«»‘’'`*[\]<>]|^[-–\s]+|[-–:.\s]+$/g;
 const LABEL_PREFIX_PATTERN =
@@ -86,7 +87,8 @@ function parseListItem(item) {
 
 /** Returns the codes of a text that holds nothing else ("E5", "dC, dC1", "Error 12", "F1 to F4"), or []. */
 export function parseCodeLabel(text) {
-  if (text.length > MAX_LABEL_LENGTH) return [];
+  if (text.length > MAX_LABEL_LENGTH || (LONG_WORD_PATTERN.test(text) && !LABEL_PREFIX_PATTERN.test(text)))
+    return [];
   const codes = [];
   for (const item of text.replace(SECOND_PART_PATTERN, '-').split(LIST_SEPARATOR_PATTERN)) {
     const itemCodes = parseListItem(item.replace(LABEL_PREFIX_PATTERN, ''));

@@ -46,7 +46,8 @@ function rankByCharacterShare(lines, getKey) {
   const counts = new Map();
   let totalCount = 0;
   for (const line of lines) {
-    counts.set(getKey(line), (counts.get(getKey(line)) ?? 0) + line.text.length);
+    const key = getKey(line);
+    counts.set(key, (counts.get(key) ?? 0) + line.text.length);
     totalCount += line.text.length;
   }
   return [...counts]

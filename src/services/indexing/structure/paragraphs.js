@@ -18,6 +18,8 @@ const MIN_SPARE_WIDTH = 1.5;
 const MAX_SIZE_RATIO = 1.1;
 const MAX_SIZE_RATIO_IN_SENTENCE = 1.3;
 const MARGIN_SEARCH_LINE_COUNT = 3;
+const MAX_LABEL_LENGTH = 20;
+const VALUE_PATTERN = /^(?:[A-Za-z.]{1,7} )?\d.{0,24}$/;
 const MAX_OPEN_ENDING_LENGTH = 7;
 const OPEN_ENDING_PATTERN =
   /(?:[,/&(-]|\s(?:the|an?|of|to|and|or|in|with|for|de[rnms]?|die|das|eine?[nmrs]?|und|oder|mit|von|zu[mr]?|im|le|la|les|du|une?|et|ou|à))$/;
@@ -39,9 +41,14 @@ export function continuesSentence(above, below) {
   return LOWER_CASE_START_PATTERN.test(below.text) && !isCodeLine(below.text) && !startsWithCode(below.text);
 }
 
-export function isLabelLine(line) {
-  return [WARNING_LABEL_PATTERN, NOTE_LABEL_PATTERN].some(
-    (pattern) => pattern.exec(line.text)?.[0] === line.text,
+export function areSeparateValues(above, below) {
+  return VALUE_PATTERN.test(above.text) && VALUE_PATTERN.test(below.text);
+}
+
+export function isLabelLine({ text }) {
+  return (
+    text.length <= MAX_LABEL_LENGTH &&
+    [WARNING_LABEL_PATTERN, NOTE_LABEL_PATTERN].some((pattern) => pattern.exec(text)?.[0] === text)
   );
 }
 
@@ -71,7 +78,7 @@ function startsParagraph(line, paragraph, rightMargin, style) {
     return extraGap > MAX_EXTRA_GAP_IN_SENTENCE || sizeRatio > MAX_SIZE_RATIO_IN_SENTENCE;
   }
   if (extraGap > MAX_EXTRA_GAP || sizeRatio > MAX_SIZE_RATIO || startsWithLabel(line)) return true;
-  if (endsShort(above, line, rightMargin)) return true;
+  if (endsShort(above, line, rightMargin) || areSeparateValues(above, line)) return true;
   const isAboveEmphasized = !style.bodyFonts.includes(above.font);
   if (above.font !== line.font && isAboveEmphasized && paragraph[0].font === above.font) return true;
   if (!SENTENCE_END_PATTERN.test(above.text)) return false;

@@ -20,6 +20,7 @@ const MIN_PROSE_WIDTH_RATIO = 0.7;
 const MAX_CELL_PARAGRAPH_COUNT = 14;
 const MAX_ENCLOSED_LINE_SHARE = 0.4;
 const MAX_LINE_COUNT_RATIO = 5;
+const MAX_GUTTER_WIDTH = 3;
 const MAX_HEADER_OFFSET = 3;
 const MIN_ROW_COUNT = 2;
 const MIN_PROSE_ROW_COUNT = 4;
@@ -43,14 +44,16 @@ export function listCodeLines(lines) {
   return codeLines.length >= MIN_CODE_SHARE * bodyLines.length ? codeLines : [];
 }
 
-function describeColumn(lines, style) {
+function describeColumn(lines, style, nextLines = []) {
   const bounds = measureBounds(lines);
   const codeLines = listCodeLines(lines);
+  const rightMargin =
+    nextLines.length > 0 ? measureBounds(nextLines).left - MAX_GUTTER_WIDTH * style.bodySize : bounds.right;
   return {
     lines,
     ...bounds,
     width: bounds.right - bounds.left,
-    paragraphs: groupIntoParagraphs(lines, style).map(measureBounds),
+    paragraphs: groupIntoParagraphs(lines, style, rightMargin).map(measureBounds),
     headerLines: lines.filter((line) => line.marker === null && isColumnHeaderText(line.text)),
     codeLines,
     hasCodes: codeLines.length > 0,
@@ -187,7 +190,7 @@ function isEnclosedColumn(table, column, nextColumn, style) {
 
 /** Groups columns (arrays of lines), from left to right. A group of several columns is a table. */
 export function groupColumns(columnLines, style) {
-  const columns = columnLines.map((lines) => describeColumn(lines, style));
+  const columns = columnLines.map((lines, index) => describeColumn(lines, style, columnLines[index + 1]));
   let index = 0;
   const groups = splitIntoGroups(columns, (column, table) => {
     index += 1;

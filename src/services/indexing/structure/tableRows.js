@@ -3,7 +3,7 @@
 import { isCodeLine } from '../errorCodes/codeSyntax.js';
 import { compareByCenterY, computeQuantile, getCenterY, getLast, splitIntoGroups } from './geometry.js';
 import { resolveMergedCells } from './mergedCells.js';
-import { continuesSentence, measureExtraGap } from './paragraphs.js';
+import { areSeparateValues, continuesSentence, measureExtraGap } from './paragraphs.js';
 import { listCodeLines } from './tableColumns.js';
 import { isColumnHeaderText, SENTENCE_END_PATTERN } from './vocabulary.js';
 
@@ -20,7 +20,6 @@ const MAX_WRAP_GAP = 0.5;
 const MAX_ROW_LEVEL_COUNT = 60;
 const MIN_PADDED_SHARE = 0.25;
 const MIN_DRAWN_ROW_COUNT = 2;
-const VALUE_PATTERN = /^(?:[A-Za-z.]{1,7} )?\d.{0,24}$/;
 const SCORES = {
   gap: 1.5,
   keyGap: 2,
@@ -83,7 +82,7 @@ function endsHeader(level, above, below) {
 function scoreCellBreak(above, below, style) {
   if (measureExtraGap(above, below, style) <= MAX_WRAP_GAP && continuesSentence(above, below))
     return SCORES.splitSentence;
-  return VALUE_PATTERN.test(above.text) && VALUE_PATTERN.test(below.text) ? SCORES.newValue : 0;
+  return areSeparateValues(above, below) ? SCORES.newValue : 0;
 }
 
 /**

@@ -201,11 +201,7 @@ describe('warnings', () => {
 describe('tables', () => {
   const HEADERS = ['Problem', 'Cause', 'Solution'];
   const ROWS = [
-    [
-      'The oven stays cold after it is switched on.',
-      'The timer has run out.',
-      'Set the timer.\nTurn the dial.',
-    ],
+    ['The oven stays cold after it is switched on.', 'The timer has run out.', 'Reset it.\nTry again.'],
     ['Smoke.', 'Fat has dripped onto the floor of the oven.', 'Clean the oven when it has cooled down.'],
     ['The lamp is off.', 'It is worn out.', 'Replace it.'],
   ];
