@@ -59,12 +59,7 @@ export function ExtrasScreen() {
 
   const hasLockedExtra = EXTRA_IDS.some((extraId) => statesQuery.data[extraId] !== 'owned');
   return (
-    <Screen
-      header={header}
-      footer={
-        <RestoreSection status={getStatus(RESTORE_TARGET)} onRestore={() => startRequest(RESTORE_TARGET)} />
-      }
-    >
+    <Screen header={header}>
       <StyledText color="textSecondary">{t('introduction')}</StyledText>
       {pricesQuery.isError && hasLockedExtra && (
         <Notice
@@ -89,6 +84,7 @@ export function ExtrasScreen() {
           onOpen={() => navigation.navigate('ExtraDocument', { extraId })}
         />
       ))}
+      <RestoreSection status={getStatus(RESTORE_TARGET)} onRestore={() => startRequest(RESTORE_TARGET)} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ const TRACK_PADDING = 3;
 /** A choice of one of `options` ({ value, label }). The segments wrap at a large text size. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const palette = usePalette();
+  const minWidth = `${Math.floor(100 / options.length)}%`;
 
   function selectOption(option) {
     playSelectionHaptic();
@@ -31,7 +32,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             label={option.label}
             aria-checked={isSelected}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isSelected && { backgroundColor: palette.accentFill }]}
+            style={[styles.segment, { minWidth }, isSelected && { backgroundColor: palette.accentFill }]}
           >
             <StyledText variant="label" color={isSelected ? 'onAccent' : 'textAccent'} isCentered>
               {option.label}
@@ -48,7 +49,6 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    minWidth: '33%',
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.small,
     borderRadius: RADII.field - TRACK_PADDING,

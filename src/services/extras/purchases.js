@@ -41,23 +41,23 @@ export function startPurchaseObserver(context) {
   let removePurchaseListener = null;
   let isStopped = false;
 
-  // A failed refresh keeps the stored entitlements, and the next store contact repeats it.
-  const refreshInBackground = () => refreshEntitlements(context).catch(() => {});
+  // A failure keeps the stored entitlements, and the next store contact repeats the refresh.
+  const runInBackground = (promise) => promise.catch(() => {});
 
-  async function observeStore() {
+  async function observeStore({ refreshesUnfinished }) {
     const states = Object.values(await getPurchaseStates(context));
-    if (states.length > 0 && !isStopped) {
-      removePurchaseListener ??= context.billing.addPurchaseListener(refreshInBackground);
-    }
-    return states;
+    if (states.length === 0 || isStopped) return;
+    removePurchaseListener ??= context.billing.addPurchaseListener(() =>
+      runInBackground(refreshEntitlements(context)),
+    );
+    const hasUnfinished = states.includes('started') || states.includes('pending');
+    if (refreshesUnfinished && hasUnfinished) await refreshEntitlements(context);
   }
 
   const removeChangeListener = context.changes.addChangeListener((topics) => {
-    if (topics.includes('entitlements')) observeStore();
+    if (topics.includes('entitlements')) runInBackground(observeStore({ refreshesUnfinished: false }));
   });
-  observeStore().then((states) => {
-    if (states.includes('started') || states.includes('pending')) refreshInBackground();
-  });
+  runInBackground(observeStore({ refreshesUnfinished: true }));
 
   return () => {
     isStopped = true;

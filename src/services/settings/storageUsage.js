@@ -1,7 +1,7 @@
-import { selectManualOwners } from '../../database/manualOwners.js';
 import { selectProducts } from '../../database/products.js';
 import { selectReferencedFiles } from '../../database/referencedFiles.js';
-import { DATABASE_FILE_NAME, getManualCacheDirectory, resolveLibraryPath } from '../library/paths.js';
+import { selectDatabaseByteCount, selectManualOwners } from '../../database/storageUsage.js';
+import { getManualCacheDirectory, resolveLibraryPath } from '../library/paths.js';
 import { createYieldControl } from '../yieldControl.js';
 
 export const STORAGE_KINDS = ['manuals', 'photos', 'search', 'previews'];
@@ -31,12 +31,7 @@ async function listStoredFiles(context) {
     productId: file.productId,
     path: resolveLibraryPath(context, file.path),
   }));
-  const databaseFiles = [DATABASE_FILE_NAME, `${DATABASE_FILE_NAME}-wal`].map((fileName) => ({
-    kind: 'search',
-    productId: null,
-    path: resolveLibraryPath(context, fileName),
-  }));
-  return [...referencedFiles, ...databaseFiles, ...(await listPreviewFiles(context))];
+  return [...referencedFiles, ...(await listPreviewFiles(context))];
 }
 
 function createEmptyUsage() {
@@ -58,6 +53,7 @@ export async function measureStorageUsage(context) {
     products.map((product) => [product.id, { product, ...createEmptyUsage() }]),
   );
   const libraryUsage = createEmptyUsage();
+  addBytes(libraryUsage, 'search', await selectDatabaseByteCount(context.database));
   const yieldControl = createYieldControl();
 
   for (const { kind, productId, path } of await listStoredFiles(context)) {

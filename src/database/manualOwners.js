@@ -1,4 +1,0 @@
-/** Returns { manualId, productId } for every manual. */
-export function selectManualOwners(database) {
-  return database.selectRows('SELECT id AS manualId, productId FROM manuals');
-}
