@@ -19,7 +19,12 @@ export function BackupNotice() {
   return (
     <Notice icon="cloud-upload-outline" title={t('notice.title')} message={t('notice.message')}>
       <ButtonRow>
-        <Button label={t('backUpNow')} isCompact onPress={() => navigation.navigate('Backup')} />
+        <Button
+          label={t('backUpNow')}
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate('Backup')}
+        />
         <Button label={t('actions.notNow')} variant="text" isCompact onPress={dismissal.run} />
       </ButtonRow>
     </Notice>

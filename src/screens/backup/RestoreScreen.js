@@ -2,7 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../components/common/ScreenHeader.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
+import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { discardBackupFile } from '../../services/backup/restoreBackup.js';
+import { listProducts } from '../../services/products/products.js';
 import { PickFileStep } from './PickFileStep.js';
 import { ReviewStep } from './ReviewStep.js';
 import { UnlockStep } from './UnlockStep.js';
@@ -10,6 +12,7 @@ import { UnlockStep } from './UnlockStep.js';
 export function RestoreScreen() {
   const { t } = useTranslation('backup');
   const context = useServiceContext();
+  const currentProductCount = useServiceQuery(listProducts, [], { topics: ['products'] }).data?.length;
   const [file, setFile] = useState(null);
   const [backup, setBackup] = useState(null);
 
@@ -25,5 +28,13 @@ export function RestoreScreen() {
   if (!file) return <PickFileStep header={header} onPicked={setFile} />;
   if (!backup)
     return <UnlockStep header={header} file={file} onUnlocked={setBackup} onPickAgain={pickAgain} />;
-  return <ReviewStep header={header} file={file} backup={backup} onPickAgain={pickAgain} />;
+  return (
+    <ReviewStep
+      header={header}
+      file={file}
+      backup={backup}
+      currentProductCount={currentProductCount}
+      onPickAgain={pickAgain}
+    />
+  );
 }

@@ -8,19 +8,16 @@ import { Screen } from '../../components/common/Screen.js';
 import { StateView } from '../../components/common/StateView.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { describeError, formatDate } from '../../locales/formatters.js';
 import { restoreBackup } from '../../services/backup/restoreBackup.js';
-import { listProducts } from '../../services/products/products.js';
 import { BackupCard } from './BackupCard.js';
 import { OperationProgress } from './OperationProgress.js';
 import { useAbortSignal } from './useAbortSignal.js';
 
 /** Shows what an unlocked backup holds, and restores it. After a restore the app reopens at Home. */
-export function ReviewStep({ header, file, backup, onPickAgain }) {
+export function ReviewStep({ header, file, backup, currentProductCount, onPickAgain }) {
   const { t } = useTranslation('backup');
   const context = useServiceContext();
-  const currentProductCount = useServiceQuery(listProducts, [], { topics: ['products'] }).data?.length;
   const { createSignal, abortSignal } = useAbortSignal();
   const [isConfirming, setIsConfirming] = useState(false);
   const [progress, setProgress] = useState(null);

@@ -27,7 +27,7 @@ async function verifyBackupFile(context, path, passphraseKey, options) {
 export async function createBackup(context, options = {}) {
   const passphraseKey = await loadBackupKey(context);
   if (passphraseKey === null) throw new AppError('BACKUP_KEY_MISSING', 'no backup passphrase is set');
-  const fileName = `Dogear-backup-${getToday(context)}.dogear`;
+  const fileName = `Backup-${getToday(context)}.dogear`;
   const path = `${OUTPUT_DIRECTORY}/${fileName}`;
 
   return runExclusively(context, async () => {

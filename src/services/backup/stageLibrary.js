@@ -13,7 +13,7 @@ import { stageRestoredSettings } from './restoredSettings.js';
 
 const CONSTRAINT_ERROR_PATTERN = /constraint failed|datatype mismatch/i;
 
-async function useDatabase(database, task) {
+async function withDatabase(database, task) {
   try {
     return await task(database);
   } finally {
@@ -64,10 +64,10 @@ export async function stageLibrary(context, libraryId, archive, reportProgress) 
 
   // The rows go into the schema that they came from; openDatabase then applies the later migrations.
   const emptyDatabase = await createEmptyDatabase(context.sqlite, databasePath, manifest.schemaVersion);
-  const filePaths = await useDatabase(emptyDatabase, (database) =>
+  const filePaths = await withDatabase(emptyDatabase, (database) =>
     extractArchive(context, libraryId, database, archive, reportProgress),
   );
-  await useDatabase(await openDatabase(context.sqlite, databasePath), async (database) => {
+  await withDatabase(await openDatabase(context.sqlite, databasePath), async (database) => {
     await validatePaths(database, new Set([...filePaths, ...manifest.missingPaths]));
     await markManualsForIndexing(database);
   });

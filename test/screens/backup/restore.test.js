@@ -36,7 +36,8 @@ test('replaces the library after a confirmation', async () => {
   await pressControl('Restore this backup');
   await pressControl('Replace and restore');
 
-  expect(await screen.findByRole('button', { name: /^Dishwasher/ })).toBeOnTheScreen();
+  await screen.findByText('Backup restored');
+  expect(await screen.findByText('Oven')).toBeOnTheScreen();
   expect(screen.queryByText('Kettle')).toBeNull();
 });
 

@@ -27,7 +27,7 @@ test('returns the file name, date and counts', async () => {
   await setPassphrase(context);
 
   expect(await createBackup(context)).toMatchObject({
-    fileName: 'Dogear-backup-2025-04-05.dogear',
+    fileName: 'Backup-2025-04-05.dogear',
     summary: { productCount: 2, manualCount: 2, reminderCount: 3, missingFileCount: 0 },
   });
 });
