@@ -24,7 +24,7 @@ export function createDocumentCache(loadDocument) {
 
   return {
     /** Runs `task` with the open document. After a failure the document is loaded anew. */
-    async useDocument(path, task) {
+    async withDocument(path, task) {
       const entry = entries.get(path) ?? { document: loadDocument(path), userCount: 0, hasFailed: false };
       // A Map iterates in insertion order, so this makes the entry the most recent one.
       entries.delete(path);

@@ -12,7 +12,7 @@ import { renderPage } from './renderPage.js';
  */
 export function createPdfEngine({ pdfjs, files, documentOptions }) {
   const cache = createDocumentCache((path) => loadPdfDocument({ pdfjs, files, documentOptions }, path));
-  const runDocumentTask = (path, task) => cache.useDocument(path, (document) => document.runTask(task));
+  const runDocumentTask = (path, task) => cache.withDocument(path, (document) => document.runTask(task));
 
   function runPageTask(path, pageNumber, task) {
     return runDocumentTask(path, async (pdfjsDocument) => {

@@ -3,7 +3,7 @@ import { createDocumentCache } from '../../src/pdf/documentCache.js';
 let cache;
 let events;
 
-const useDocument = (path) => cache.useDocument(path, () => {});
+const withDocument = (path) => cache.withDocument(path, () => {});
 
 beforeEach(() => {
   events = [];
@@ -15,22 +15,22 @@ beforeEach(() => {
 afterEach(() => cache.close());
 
 test('closes the least recently used of three documents', async () => {
-  for (const path of ['a', 'b', 'a', 'c']) await useDocument(path);
+  for (const path of ['a', 'b', 'a', 'c']) await withDocument(path);
 
   expect(events).toEqual(['open a', 'open b', 'open c', 'close b']);
 });
 
 test('keeps a document open while it is in use', async () => {
-  await cache.useDocument('a', async () => {
-    for (const path of ['b', 'c', 'd']) await useDocument(path);
+  await cache.withDocument('a', async () => {
+    for (const path of ['b', 'c', 'd']) await withDocument(path);
   });
 
   expect(events.indexOf('close a')).toBeGreaterThan(events.indexOf('close b'));
 });
 
 test('loads a document anew after a failure', async () => {
-  await cache.useDocument('a', () => Promise.reject(new Error('failed'))).catch(() => {});
-  await useDocument('a');
+  await cache.withDocument('a', () => Promise.reject(new Error('failed'))).catch(() => {});
+  await withDocument('a');
 
   expect(events).toEqual(['open a', 'close a', 'open a']);
 });

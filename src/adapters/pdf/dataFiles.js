@@ -13,6 +13,9 @@ export async function readDataFile(kind, fileName) {
     true,
     /^\.\/(cmaps|standard_fonts|wasm)\/[^/]+\.(bcmap|pfb|ttf|wasm)$/,
   );
-  const [asset] = await Asset.loadAsync(requireAsset(`./${DATA_DIRECTORIES[kind]}/${fileName}`));
+  const asset = Asset.fromModule(requireAsset(`./${DATA_DIRECTORIES[kind]}/${fileName}`));
+  // On Android the local file is a copy in the cache, which the system or "Delete all data" can clear.
+  if (asset.downloaded && !new File(asset.localUri).exists) asset.downloaded = false;
+  await asset.downloadAsync();
   return new File(asset.localUri).base64();
 }

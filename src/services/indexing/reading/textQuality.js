@@ -1,5 +1,4 @@
 // Control characters and U+FFFD come from a font without a Unicode map.
-// eslint-disable-next-line no-control-regex
 const UNMAPPED_GLYPH_PATTERN = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ufffd]/g;
 const PRIVATE_USE_WORD_PATTERN = /[\ue000-\uf8ff]{4,}/g;
 const LATIN_WORD_PATTERN = /[A-Za-z\u00c0-\u024f][\dA-Za-z\u00c0-\u024f]{3,}/g;
