@@ -8,6 +8,8 @@ const FIRST_GLYPH_INDEX = 3;
 const FIRST_EXTENDED_GLYPH_INDEX = 98;
 const EXTENDED_GLYPHS =
   'ÄÅÇÉÑÖÜáàâäãåçéèêëíìîïñóòôöõúùûü†°¢£§•¶ß®©™´¨≠ÆØ∞±≤≥¥µ∂∑∏π∫ªºΩæø¿¡¬√ƒ≈∆«»…ÀÃÕŒœ–—“”‘’÷◊ÿŸ⁄€‹›ﬁﬂ';
+// The square and the disc of Arial and Times New Roman.
+const BULLET_GLYPH_INDEXES = [374, 404];
 const VOWEL_PATTERN = /[aeiou]/gi;
 const LETTER_PATTERN = /[a-z]/gi;
 const MIN_LETTER_SHARE = 0.5;
@@ -22,13 +24,14 @@ const SYMBOL_CODE_CHARACTER_PATTERN =
 
 // pdf.js often takes the advance of a ligature for a space. Few real words end in "fi" or "fl".
 const SPLIT_LIGATURE_PATTERN =
-  /(fl|(?<![wWhH]i-?|[dD]é|Pro)fi|(?<=\b(?:[Dd]i|[EeAa]|[Ss]u)|hau|[Ss]ou)ff) (?=[a-zà-ÿ])/g;
+  /((?<!ei|ie|ro)fl|(?<![wWhH]i-?|[dD]é|Pro)fi|(?<=\b(?:[Dd]i|[EeAa]|[Ss]u)|hau|[Ss]ou)ff) (?=[a-zà-ÿ])/g;
 
 const SUSPECT_TEXT_PATTERN = /f[fil] |[\uf020-\uf07e]/;
 
 function decodeGlyphIndex(character) {
   // pdf.js has already normalized the micro sign, which is glyph 181.
   const index = character.replace('\u03bc', '\u00b5').charCodeAt(0);
+  if (BULLET_GLYPH_INDEXES.includes(index)) return '•';
   if (character === ' ' || index < FIRST_GLYPH_INDEX) return character;
   if (index < FIRST_EXTENDED_GLYPH_INDEX) return String.fromCharCode(index + ASCII_GLYPH_OFFSET);
   return (

@@ -8,6 +8,7 @@ import {
 import { OTHER_CODE_PATTERN, PART_PATTERN, QUESTION_WORDS, UNIT_PATTERN } from './questionWords.js';
 
 const MAX_CODE_TOKEN_COUNT = 4;
+const MAX_BARE_TOKEN_COUNT = 2;
 const MAX_LETTER_CODE_LENGTH = 8;
 const MAX_UNKNOWN_LETTER_CODE_LENGTH = 3;
 const TOKEN_PATTERN = /[A-Za-z0-9À-ÿ]+|[°%]|[\u0370-\u1fff]+|[\u3040-\ud7af]+/g;
@@ -18,6 +19,11 @@ const APOSTROPHE_PATTERN = /^[’']$/;
 const LETTERS_PATTERN = /^[A-Za-z]+$/;
 const NUMBER_PATTERN = /^\d+$/;
 const DIGIT_PATTERN = /\d/;
+const CODE_SUFFIX_PATTERN = /^[A-Za-z]\d{0,2}$/;
+const SECOND_CODE_PATTERN = /^[A-Za-z]\d{1,2}$/;
+const PADDED_NUMBER_PATTERN = /^0\d$/;
+// A capital where no word has one. "A" and "I" are words.
+const CODE_CASE_PATTERN = /.[A-Z]|^[B-HJ-Z]$/;
 const ERROR_PREFIX_PATTERN = /^(?:e|f|err?)$/i;
 
 function tokenize(question) {
@@ -31,6 +37,10 @@ function tokenize(question) {
   });
 }
 
+function isCue(token) {
+  return token?.role === 'fault' || token?.role === 'display';
+}
+
 /** Tells whether tokens that only a space separates can be one code: "E 5", "4 C", "F8 E1", "Er IF". */
 function canJoinAcrossSpace(previous, token, isAfterCue) {
   if (ERROR_PREFIX_PATTERN.test(previous.text))
@@ -42,13 +52,14 @@ function canJoinAcrossSpace(previous, token, isAfterCue) {
     return isPrefix && NUMBER_PATTERN.test(token.text);
   }
   if (NUMBER_PATTERN.test(previous.text))
-    return /^[A-Za-z]\d{0,2}$/.test(token.text) && (!token.role || token.word === 'c');
-  return /^[A-Za-z]\d{1,2}$/.test(token.text) ? token.word[0] !== previous.word[0] : /^0\d$/.test(token.text);
+    return CODE_SUFFIX_PATTERN.test(token.text) && (!token.role || token.word === 'c');
+  return SECOND_CODE_PATTERN.test(token.text)
+    ? token.word[0] !== previous.word[0]
+    : PADDED_NUMBER_PATTERN.test(token.text);
 }
 
 /** Returns the index after the longest code that can start at `start`. */
 function findCodeEnd(tokens, start) {
-  const isCue = (token) => token?.role === 'fault' || token?.role === 'display';
   let end = start + 1;
   while (end < tokens.length && end - start < MAX_CODE_TOKEN_COUNT) {
     const [previous, token] = [tokens[end - 1], tokens[end]];
@@ -93,10 +104,10 @@ function describeContext(tokens, start, end) {
     isAlone: otherTokens.every((token) => token.role),
     isBare: otherTokens.length === 0,
     adjacentCue: findAdjacentCue(tokens, start, end),
-    followsCue: before?.role === 'fault' || before?.role === 'display',
+    followsCue: isCue(before),
     touchesFaultCue: before?.role === 'fault' || after?.role === 'fault',
     hasFaultCue: otherTokens.some((token) => token.role === 'fault'),
-    hasCue: otherTokens.some((token) => token.role === 'fault' || token.role === 'display'),
+    hasCue: otherTokens.some(isCue),
     isLast: end === tokens.length,
     namesPart: otherTokens.some((token) => PART_PATTERN.test(token.word)),
     hasUnit: UNIT_PATTERN.test(after?.word ?? ''),
@@ -128,9 +139,8 @@ function rateNumber(context) {
 
 function rateLetters(codeTokens, context, isMixedCaseQuestion) {
   const [{ text, word, role }] = codeTokens;
-  if (context.isElided || role === 'fault' || role === 'display' || OTHER_CODE_PATTERN.test(word))
-    return null;
-  const isTypedAsCode = isMixedCaseQuestion && /.[A-Z]|^[B-HJ-Z]$/.test(text);
+  if (context.isElided || isCue(codeTokens[0]) || OTHER_CODE_PATTERN.test(word)) return null;
+  const isTypedAsCode = isMixedCaseQuestion && CODE_CASE_PATTERN.test(text);
   const isShort = codeTokens.length > 1 || text.length <= MAX_UNKNOWN_LETTER_CODE_LENGTH;
   if (role === 'filler' && codeTokens.length === 1 && !isTypedAsCode) {
     // "de" and "le" are both words and codes.
@@ -142,7 +152,7 @@ function rateLetters(codeTokens, context, isMixedCaseQuestion) {
     return 'certain';
   if (isShort && isTypedAsCode && context.isAlone) return 'likely';
   const isAsked = context.isAlone || context.touchesFaultCue || (isShort && context.followsCue);
-  return isAsked || (isTypedAsCode && isShort && text.length > 1) || (isTypedAsCode && context.hasCue)
+  return isAsked || (isTypedAsCode && (context.hasCue || (context.isLast && text.length === 2)))
     ? 'possible'
     : null;
 }
@@ -172,30 +182,36 @@ function detectCueLanguage(tokens) {
   return [...languages].sort((first, second) => countOf(second) - countOf(first))[0] ?? null;
 }
 
+/** Returns the ways to read the tokens from `start` as a code, the longest first, and the index after them. */
+function readCandidatesAt(tokens, start, isMixedCaseQuestion) {
+  const longestEnd = findCodeEnd(tokens, start);
+  const isTightlyJoined = (index) => TIGHT_SEPARATOR_PATTERN.test(tokens[index].separator);
+  const candidates = [];
+  let nextStart = isTightlyJoined(longestEnd - 1) ? longestEnd : start + 1;
+  for (let end = longestEnd; end > start; end -= 1) {
+    // "E5 02" may be E5, but "E5-02" is not.
+    if (end < longestEnd && isTightlyJoined(end)) continue;
+    const candidate = createCandidate(tokens, start, end, isMixedCaseQuestion);
+    if (!candidate || (candidates.length > 0 && candidate.kind !== 'mixed')) continue;
+    candidates.push(candidate);
+    nextStart = Math.max(nextStart, end);
+  }
+  return { candidates, nextStart };
+}
+
 /**
- * Returns { candidates, language }. A candidate is a part of the question that may be a code, with its
- * `readings`: the longest first, then shorter ones where only a space joined its parts.
+ * Returns { candidates, language }. A candidate is a part of the question that may be a code:
+ * { code, kind, certainty, isCommonWord, isAsked }. `language` is that of the words around it, or null.
  */
 export function parseCodeQuestion(question) {
   const tokens = tokenize(question);
-  const isMixedCaseQuestion = question !== question.toUpperCase() || tokens.length <= 2;
+  const isMixedCaseQuestion = question !== question.toUpperCase() || tokens.length <= MAX_BARE_TOKEN_COUNT;
   const candidates = [];
-  for (let start = 0; start < tokens.length;) {
-    const longestEnd = findCodeEnd(tokens, start);
-    const readings = [];
-    let nextStart = start + 1;
-    for (let end = longestEnd; end > start; end -= 1) {
-      const splitsCode =
-        end < longestEnd &&
-        (TIGHT_SEPARATOR_PATTERN.test(tokens[end].separator) ||
-          (readings.length > 0 && !DIGIT_PATTERN.test(tokens[end - 1].text)));
-      const reading = !splitsCode && createCandidate(tokens, start, end, isMixedCaseQuestion);
-      if (reading && (readings.length === 0 || reading.kind === 'mixed')) readings.push(reading);
-      if (reading || (end === longestEnd && TIGHT_SEPARATOR_PATTERN.test(tokens[end - 1].separator)))
-        nextStart = Math.max(nextStart, end);
-    }
-    candidates.push(...readings);
-    start = nextStart;
+  let start = 0;
+  while (start < tokens.length) {
+    const reading = readCandidatesAt(tokens, start, isMixedCaseQuestion);
+    candidates.push(...reading.candidates);
+    start = reading.nextStart;
   }
   return { candidates, language: detectCueLanguage(tokens) };
 }

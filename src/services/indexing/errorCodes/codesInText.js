@@ -15,7 +15,7 @@ const LABEL_END_PATTERN = /\s?[:=](?!\d)\s*|\s[-–—]\s|\s+|[-–—](?=[A-Za-
 const LABEL_PUNCTUATION_PATTERN = /[:=\-–—\n]/;
 const NUMBERED_ERROR_PATTERN = /^(?:error|fault|alarm|code|fehler|störung|erreur|défaut)/i;
 const LABEL_START_PATTERN =
-  /^["“„«(]?\s?(?:[A-Za-z]{0,3}[-–:._ ]{0,3}\d|[A-Za-z]{1,2}[A-Z]\b|[A-Z]{2}[a-z]\b|error|fault|alarm|code|fehler|störung|erreur|défaut|Err?\b|Error|Fault|Alarm|Code|Fehler|Störung|Erreur|Défaut|ERROR)/;
+  /^["“„«(]?\s?(?:[A-Za-z]{0,3}[-–:._ ]{0,3}\d|[A-Za-z]{1,2}[A-Z]\b|[A-Z]{2}[a-z]\b|Err?\b)/;
 const EXPLANATION_START_PATTERN = /^(?:[A-ZÀ-Þ(]|means|indicates|bedeutet|signifie|indique)/;
 const EMBEDDED_CODE_PATTERN = new RegExp(
   String.raw`(?<![\wÀ-ÿ.-])${MIXED_CODE_SOURCE}(?![\wÀ-ÿ°%]|[-.,]\d|-[A-Z])`,
@@ -24,6 +24,8 @@ const EMBEDDED_CODE_PATTERN = new RegExp(
 const QUOTED_CODE_PATTERN = /["“„«‘]\s?([A-Za-z0-9][\w:. -]{0,7}?)\s?["”“»’]/g;
 const ANNOUNCED_CODE_PATTERN =
   /(?:[Ee]rror|[Ff]ault|[Cc]ode|Fehler(?:code)?|[Ee]rreur|shows|displays|affiche|zeigt)(?: message| number)?:? ([A-Za-z]{1,3}|\d{1,4})(?![\wÀ-ÿ°%’'-]|[:.,]\d| ?\d)|\b([A-Za-z]{2,3}) (?:error|appears|is displayed|is shown|flashes|s.affiche|erscheint)/g;
+const WORD_AND_NUMBER_PATTERN = /^[a-z]{2,3}\W|^[A-Z][a-z]{1,2}(?<!Err?)\W|^[AI] /;
+const SHORT_CAPITALIZED_PATTERN = /^[A-Z][a-z]{1,2}$/;
 const FAULT_ANNOUNCEMENT_PATTERN = /^(?:error|fault|fehler|erreur)/i;
 const CONTROL_BEFORE_PATTERN =
   /(?:buttons?|keys?|press(?:ing)?|model(?:l|s)?|modèles?|type|fig(?:ure)?\.?|program(?:me|m)?s?|tasten?|touches?|boutons?|terminals?|fuse|zip|postal|pin)\s*["“„«([]?\s?$|\[$/i;
@@ -58,7 +60,7 @@ function isAcceptedLabel(codes, label, separator, explanation) {
 /** Splits "E1, E2: sensor fault" into { codes, explanation, isPunctuated }, or returns null if no code leads. */
 export function splitLeadingCodes(fullText) {
   const text = removeNumbering(fullText);
-  if (!LABEL_START_PATTERN.test(text)) return null;
+  if (!LABEL_START_PATTERN.test(text) && !NUMBERED_ERROR_PATTERN.test(text)) return null;
   const ends = [...text.matchAll(LABEL_END_PATTERN)].slice(0, MAX_LABEL_WORD_COUNT);
   // The longest label comes first, so that "E1, E2" is not read as "E1".
   for (const { index, 0: separator } of [...ends, { index: text.length, 0: '' }].reverse()) {
@@ -93,9 +95,7 @@ function namesControl(text, match) {
 function findMixedCodes(text) {
   const matches = [...text.matchAll(EMBEDDED_CODE_PATTERN)].filter(
     (match) =>
-      !isLikelyNonCode(match[0]) &&
-      !/^[a-z]{2,3}\W|^[A-Z][a-z]{1,2}(?<!Err?)\W|^[AI] /.test(match[0]) &&
-      !namesControl(text, match),
+      !isLikelyNonCode(match[0]) && !WORD_AND_NUMBER_PATTERN.test(match[0]) && !namesControl(text, match),
   );
   return matches.flatMap((match, index) => {
     const next = matches[index + 1];
@@ -112,7 +112,7 @@ function findQuotedCodes(text) {
       (code) =>
         isDisplayLetters(code) ||
         (classifyCode(code) === 'word' &&
-          /^[A-Z][a-z]{1,2}$/.test(code) &&
+          SHORT_CAPITALIZED_PATTERN.test(code) &&
           !COMMON_ABBREVIATION_PATTERN.test(code.toUpperCase())),
     );
 }

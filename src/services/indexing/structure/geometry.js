@@ -81,7 +81,7 @@ export function joinLines(first, second) {
     marker: first.marker,
     left: first.left,
     right: Math.max(first.right, second.right),
-    order: first.order,
+    order: second.order,
     box: uniteBoxes([first.box, second.box]),
   };
 }

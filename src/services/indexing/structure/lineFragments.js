@@ -33,6 +33,7 @@ const MAX_MARKER_LENGTH = 9;
 const MARKER_SEARCH_LINE_COUNT = 12;
 const BARE_NUMBER_PATTERN = /^\d{1,2}$/;
 const BARE_STEP_PATTERN = /^(\d{1,2}) (?=[A-ZÀ-Þ][a-zà-ÿ ’'])/;
+const MID_SENTENCE_PATTERN = /^(?:[a-zà-ÿ]{2}|[.,)”])/;
 const ICON_PATTERN = /\s*[\ue000-\uf8ff]+\s*/g;
 
 /** A number with no dot is a step only in a sequence, and not below the header of a code column. */
@@ -105,7 +106,9 @@ function isGapWithinLine(first, second, nearbyLines) {
     (line) => line !== second && Math.abs(line.left - second.left) <= EDGE_TOLERANCE * size,
   );
   if (alignedLines.length > 1) return false;
-  if (gap <= MAX_WORD_GAP) return true;
+  const surroundsIcon =
+    alignedLines.length === 0 && second.order === first.order + 1 && MID_SENTENCE_PATTERN.test(second.text);
+  if (gap <= MAX_WORD_GAP || surroundsIcon) return true;
   if (isColumnHeaderText(second.text) && isColumnHeaderText(first.text)) return false;
   return nearbyLines.some(
     (line) =>

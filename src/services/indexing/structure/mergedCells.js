@@ -20,6 +20,13 @@ function isAligned(cellLines, keyLine) {
   return offset <= ALIGNMENT_TOLERANCE * keyLine.size;
 }
 
+/** Returns the lines that are drawn after keyLines[keyIndex], or all if one key precedes them all: a merged cell. */
+function selectOwnLines(lines, keyLines, keyIndex, style) {
+  const owners = lines.map((line) => keyLines.filter(({ order }) => order < line.order).length - 1);
+  const isMerged = style.isRecognized || new Set(owners).size <= 1;
+  return isMerged ? lines : lines.filter((_, index) => Math.max(0, owners[index]) === keyIndex);
+}
+
 /** Splits a row of several codes that each have their own description, and share the remaining cells. */
 function splitSharedRow(row, keyIndex, style) {
   const keyLines = row[keyIndex];
@@ -35,7 +42,9 @@ function splitSharedRow(row, keyIndex, style) {
   return keyLines.map((keyLine, index) =>
     row.map((lines, columnIndex) => {
       if (columnIndex === keyIndex) return [keyLine];
-      return columnIndex === descriptionIndex ? descriptions[index] : lines;
+      return columnIndex === descriptionIndex
+        ? descriptions[index]
+        : selectOwnLines(lines, keyLines, index, style);
     }),
   );
 }

@@ -8,6 +8,8 @@ import { readTable } from './tableBlocks.js';
 import { readTextBlocks } from './textBlocks.js';
 import { LOWER_CASE_START_PATTERN, SENTENCE_END_PATTERN } from './vocabulary.js';
 
+// Finding columns is quadratic. A page with more lines is a drawing, and is read from top to bottom.
+const MAX_ANALYZED_LINE_COUNT = 1200;
 const MAX_TABLE_INTERRUPTION = 3;
 const MIN_BROKEN_SENTENCE_LENGTH = 30;
 
@@ -59,7 +61,8 @@ export function readPageBlocks(pageLines, { compounds, manualBodySize, previousT
 
   let lastTable;
   let openTable = previousTable;
-  const items = splitIntoRegions(lines, style).flatMap((region) => {
+  const regions = lines.length > MAX_ANALYZED_LINE_COUNT ? [{ lines }] : splitIntoRegions(lines, style);
+  const items = regions.flatMap((region) => {
     if (region.lines) {
       const endsTable =
         region.lines.length > MAX_TABLE_INTERRUPTION || region.lines.some((line) => isTitleLine(line, style));

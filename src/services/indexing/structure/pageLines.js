@@ -34,7 +34,8 @@ export function createPageLines(layout) {
       const [left, right, top, bottom] = computeUprightEdges(layoutLine, layout);
       const text = layoutLine.text.replace(CONTROL_CHARACTER_PATTERN, ' ').replace(CELL_BORDER_PATTERN, '');
       const box = { x, y, width, height };
-      return { text, marker: null, left, right, top, bottom, size: bottom - top, font, order, box };
+      const size = Math.round((bottom - top) * SIZE_STEPS_PER_UNIT) / SIZE_STEPS_PER_UNIT;
+      return { text, marker: null, left, right, top, bottom, size, font, order, box };
     })
     .filter((line) => line.text !== '' && line.size > 0);
   if (lines.length === 0) return [];

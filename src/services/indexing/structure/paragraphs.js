@@ -18,6 +18,7 @@ const MIN_SPARE_WIDTH = 1.5;
 const MAX_SIZE_RATIO = 1.1;
 const MAX_SIZE_RATIO_IN_SENTENCE = 1.3;
 const MARGIN_SEARCH_LINE_COUNT = 3;
+const UNIT_NOTE_PATTERN = /^\([a-z°%][^)]/;
 const MAX_LABEL_LENGTH = 20;
 const VALUE_PATTERN = /^(?:[A-Za-z.]{1,7} )?\d.{0,24}$/;
 const MAX_OPEN_ENDING_LENGTH = 7;
@@ -38,6 +39,7 @@ export function measureExtraGap(above, below, style) {
 export function continuesSentence(above, below) {
   if (below.marker !== null || SENTENCE_END_PATTERN.test(above.text)) return false;
   if (OPEN_ENDING_PATTERN.test(above.text.slice(-MAX_OPEN_ENDING_LENGTH))) return true;
+  if (UNIT_NOTE_PATTERN.test(below.text)) return true;
   return LOWER_CASE_START_PATTERN.test(below.text) && !isCodeLine(below.text) && !startsWithCode(below.text);
 }
 

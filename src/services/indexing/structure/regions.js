@@ -11,10 +11,14 @@ import { findGutterRun, splitAtCrossedGutters, splitAtGutters } from './gutters.
 import { groupColumns } from './tableColumns.js';
 import { splitIntoRows } from './tableRows.js';
 import { isCodeLine } from '../errorCodes/codeSyntax.js';
-import { SECTION_NUMBER_PATTERN, WORD_PATTERN } from './vocabulary.js';
+import { LOWER_CASE_START_PATTERN, SECTION_NUMBER_PATTERN, WORD_PATTERN } from './vocabulary.js';
 
 const MIN_TITLE_SIZE_RATIO = 1.18;
 const MAX_JUSTIFIED_LEVEL_COUNT = 6;
+// Distances are in font sizes.
+const MAX_WRAP_DISTANCE = 1.3;
+const MAX_BESIDE_DISTANCE = 0.6;
+
 const MIN_TITLE_LENGTH = 6;
 
 /** A header that is centred above its column can leave a gutter of its own; this joins the two again. */
@@ -41,16 +45,18 @@ export function isTitleLine(line, style) {
   return isLarge || SECTION_NUMBER_PATTERN.test(line.text);
 }
 
+/** A large line that has text beside it, or that wraps, is a cell and not a title. */
+function standsAlone(title, lines) {
+  return lines.every((line) => {
+    const distance = Math.abs(getCenterY(line) - getCenterY(title)) / title.size;
+    return line === title || distance > (line.size === title.size ? MAX_WRAP_DISTANCE : MAX_BESIDE_DISTANCE);
+  });
+}
+
 function splitTable(columns, style) {
   const lines = columns.flat().sort(compareByCenterY);
-  const isBesideOthers = (title) =>
-    lines.some(
-      (line) =>
-        line !== title &&
-        line.top < title.bottom - title.size / 3 &&
-        line.bottom > title.top + title.size / 3,
-    );
-  const title = lines.find((line) => isTitleLine(line, style) && !isBesideOthers(line));
+
+  const title = lines.find((line) => isTitleLine(line, style) && standsAlone(line, lines));
   if (title) {
     const index = lines.indexOf(title);
     return [
@@ -75,9 +81,17 @@ function isReadAcross(lines) {
   );
 }
 
+/** Icons that are missing from the text leave gaps, which can line up in consecutive steps. */
+function isMidSentenceGap([firstColumn, ...otherColumns]) {
+  return (
+    firstColumn.some(({ marker }) => marker !== null) &&
+    otherColumns.flat().every(({ text }) => LOWER_CASE_START_PATTERN.test(text))
+  );
+}
+
 function splitColumns(lines, style) {
   const columns = mergeHeaderColumns(splitAtGutters(lines, style.bodySize));
-  if (columns.length === 1) return [{ lines }];
+  if (columns.length === 1 || (isMidSentenceGap(columns) && isReadAcross(lines))) return [{ lines }];
   const groups = groupColumns(columns, style);
   if (groups.length === 1) return splitTable(groups[0], style);
   if (groups.length === columns.length && isReadAcross(lines)) return [{ lines }];

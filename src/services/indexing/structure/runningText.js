@@ -1,16 +1,24 @@
 // Finds what is printed on page after page: running headers and footers, page numbers, tabs and watermarks.
-import { isCodeLine } from '../errorCodes/codeSyntax.js';
-import { getLast, isOnSameLevel } from './geometry.js';
+import { classifyCode } from '../errorCodes/codeSyntax.js';
+import { getLast, isOnSameLevel, overlapsHorizontally } from './geometry.js';
 import { isLabelLine } from './paragraphs.js';
-import { isColumnHeaderText, LONE_BULLET_PATTERN, LONE_STEP_NUMBER_PATTERN } from './vocabulary.js';
+import {
+  isColumnHeaderText,
+  LONE_BULLET_PATTERN,
+  LONE_STEP_NUMBER_PATTERN,
+  SENTENCE_END_PATTERN,
+} from './vocabulary.js';
 
 // Positions are in page fractions.
 const MARGIN_SIZE = 0.115;
 const POSITION_STEP = 0.012;
+const MIN_SIDEWAYS_LINE_HEIGHT = 0.03;
+
 const MIN_MARGIN_REPEAT_COUNT = 3;
 const MIN_BODY_REPEAT_COUNT = 5;
 const MIN_BODY_REPEAT_SHARE = 0.4;
 const MIN_TITLE_SIZE_RATIO = 1.25;
+const MAX_BODY_LEADING = 1.5;
 const MIN_PAGE_NUMBER_GAP = 0.6;
 const TITLE_LOOKBACK_PAGE_COUNT = 2;
 const NUMBER_PATTERN = /\b\d+\b/g;
@@ -19,7 +27,7 @@ const PAGE_NUMBER_PATTERN =
   /^(?:[-–] ?|(?:page|seite|p\.|EN|GB|DE|FR)[ -]*)?\d{1,3}(?: ?[-–]| ?(?:\/|of|von|sur) ?\d{1,3})?$/i;
 
 function isInMargin({ box }) {
-  const isTall = box.height > box.width && box.height > MARGIN_SIZE / 4;
+  const isTall = box.height > box.width && box.height > MIN_SIDEWAYS_LINE_HEIGHT;
   const center = isTall ? box.x + box.width / 2 : box.y + box.height / 2;
   return center < MARGIN_SIZE || center > 1 - MARGIN_SIZE;
 }
@@ -51,7 +59,17 @@ function canBeRunningText(line, lines) {
     return false;
   const levelLines = lines.filter((other) => isOnSameLevel(line, other));
   if (levelLines.filter((other) => isColumnHeaderText(other.text)).length > 1) return false;
-  return !(isCodeLine(line.text) && /\d/.test(line.text));
+  return classifyCode(line.text) !== 'mixed';
+}
+
+/** Pages may happen to start or end with the same sentence. Unlike a header, it touches other text. */
+function isSentenceInBody(line, lines) {
+  const touchesLine = (other) =>
+    other !== line &&
+    other.size === line.size &&
+    overlapsHorizontally(other, line) &&
+    Math.abs(other.top - line.top) <= MAX_BODY_LEADING * line.size;
+  return SENTENCE_END_PATTERN.test(line.text) && lines.some(touchesLine);
 }
 
 /** Removes a number that stands alone above or below all other text. */
@@ -96,6 +114,7 @@ export function createRunningTextFilter(pageLines) {
       (line) =>
         isRepeated(line, pageIndex) &&
         canBeRunningText(line, lines) &&
+        !isSentenceInBody(line, lines) &&
         !opensChapter(line, pageIndex, bodySize),
     );
     return {

@@ -34,7 +34,7 @@ const SCORES = {
   splitSentence: -2,
   misalignedKey: -5,
   misalignedCell: -1,
-  missingKey: -8,
+  missingKey: -9,
   missingLeadingKey: -2,
   keyAlone: -1,
 };
@@ -89,7 +89,7 @@ function scoreCellBreak(above, below, style) {
  * Where a PDF draws cell after cell, a row starts when the drawing returns to an earlier column and all that
  * is above has been drawn. Returns a score for each level, or zeros if the table is drawn in another order.
  */
-function scoreDrawingOrder(levels, style) {
+function scoreDrawingOrder(levels, keyIndex, style) {
   const scores = levels.map(() => 0);
   if (style.isRecognized) return scores;
   const entries = levels
@@ -104,7 +104,7 @@ function scoreDrawingOrder(levels, style) {
     const previous = entries[index - 1];
     if (previous && entry.columnIndex > previous.columnIndex && entry.levelIndex < previous.levelIndex)
       isDrawnByCell = true;
-    const returnsLeft = previous && entry.columnIndex < previous.columnIndex;
+    const returnsLeft = previous && entry.columnIndex < previous.columnIndex && entry.columnIndex <= keyIndex;
     if (returnsLeft && entries.slice(index).every(({ levelIndex }) => levelIndex >= drawnLevelCount)) {
       rowStarts.push(drawnLevelCount);
     }
@@ -116,7 +116,7 @@ function scoreDrawingOrder(levels, style) {
 
 /** Returns, for each level, the score of starting a row there. */
 function scoreCuts(levels, keyIndex, style) {
-  const scores = scoreDrawingOrder(levels, style);
+  const scores = scoreDrawingOrder(levels, keyIndex, style);
   const lastEntries = [];
   levels.forEach((level, levelIndex) => {
     for (const { line, columnIndex } of level) {

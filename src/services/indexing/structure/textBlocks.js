@@ -22,6 +22,7 @@ const MIN_GAP_ABOVE_PLAIN_HEADING = 0.5;
 const MAX_GAP_BELOW_PLAIN_HEADING = 1.2;
 const GAP_TOLERANCE = 0.2;
 const MAX_WARNING_GAP = 0.9;
+const MAX_WARNING_TITLE_COUNT = 2;
 const MAX_WARNING_BLOCK_COUNT = 8;
 
 const CLOSED_SENTENCE_PATTERN = /(?:[^.]\.|[,;。])$/;
@@ -120,10 +121,11 @@ function continuesWarning(block, paragraph, previous, warningBlockCount) {
   if (block.type === 'heading' || NOTE_LABEL_PATTERN.test(block.text)) return false;
   if (warningBlockCount >= MAX_WARNING_BLOCK_COUNT || paragraph.gapAbove > MAX_WARNING_GAP) return false;
   if (block.type === 'listItem') return block.marker === '•';
+  // Plain text continues a warning only below its title, such as "Risk of burns".
   return (
     previous.lines[0].marker === null &&
-    (previous.lines[0].font === paragraph.lines[0].font || warningBlockCount <= 2) &&
-    paragraph.gapAbove < MIN_GAP_ABOVE_PLAIN_HEADING
+    previous.text.length <= MAX_PLAIN_HEADING_LENGTH &&
+    warningBlockCount <= MAX_WARNING_TITLE_COUNT
   );
 }
 

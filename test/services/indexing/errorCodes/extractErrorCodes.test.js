@@ -108,6 +108,7 @@ describe('tables', () => {
     [['E-11', 'Sud', 'Hot']],
     [['1 01', '1 03', '5 01']],
     [['CH 05', 'EH 0A', 'PC 40']],
+    [['7H-01', 'C-d0', '22 E']],
   ])('reads the codes %j', async (codes) => {
     const rows = [['Error code', 'Meaning'], ...codes.map((code, index) => [code, `Reason ${index}`])];
     expect(await extractTexts(createTablePage(rows))).toEqual(Object.fromEntries(rows.slice(1)));
@@ -173,18 +174,32 @@ describe('tables', () => {
   });
 
   test('collects the causes that a centred code spans', async () => {
-    const causes = placeTable(
-      [
-        ['Cause', 'Remedy'],
-        ['Tap shut.', 'Open it.'],
-        ['Hose bent.', 'Straighten it.'],
-        ['Low pressure.', 'Wait.'],
-        ['Lid open.', 'Close it.'],
-      ],
-      { x: 150, widths: [150, 150] },
+    const placeCauses = (causes, y) => placeTable(causes, { x: 150, y, widths: [150, 150], padding: 12 });
+    const layout = createLayout(
+      FAULT_TITLE,
+      placeTable([['Code', 'Cause', 'Remedy']], { widths: [100, 150, 150] }),
+      placeLine('E1', 50, 178),
+      placeCauses(
+        [
+          ['Tap shut.', 'Open it.'],
+          ['Hose bent.', 'Straighten it.'],
+          ['Low pressure.', 'Wait.'],
+        ],
+        154,
+      ),
+      placeLine('E2', 50, 238),
+      placeCauses(
+        [
+          ['Lid open.', 'Close it.'],
+          ['Latch worn.', 'Replace it.'],
+        ],
+        226,
+      ),
     );
-    const codes = [placeLine('Code', 50, 130), placeLine('E1', 50, 166), placeLine('E2', 50, 202)];
-    expect((await extractTexts(createLayout(FAULT_TITLE, codes, causes))).E2).toBe('Lid open. | Close it.');
+    expect(await extractTexts(layout)).toEqual({
+      E1: 'Tap shut. | Hose bent. | Low pressure. | Open it. | Straighten it. | Wait.',
+      E2: 'Lid open. | Latch worn. | Close it. | Replace it.',
+    });
   });
 
   test('gives a merged remedy cell to each of its rows', async () => {
@@ -252,6 +267,20 @@ describe('tables', () => {
     expect((await extractTexts(photographLayout(createTablePage(rows)))).E5).toBe('Drain');
   });
 
+  test('reads the second code of a fault', async () => {
+    const rows = [
+      ['Fault code', 'Cause code', 'Meaning'],
+      ['EA', '227', 'No flame'],
+      ['C6', '215', 'Fan too fast'],
+    ];
+    expect(await extractTexts(createTablePage(rows))).toEqual({
+      EA: 'No flame',
+      227: 'No flame',
+      C6: 'Fan too fast',
+      215: 'Fan too fast',
+    });
+  });
+
   test('cites the row', async () => {
     const [, { citations }] = await extractCodes(
       createTablePage([
@@ -310,6 +339,20 @@ describe('prose', () => {
     expect((await extractTexts(createTextPage([text], placeTitle('Roasting')))).E3).toBe(
       'If the display shows E3, the probe is loose. Push it deeper.',
     );
+  });
+
+  test('separates two codes in one sentence', async () => {
+    const texts = await extractTexts(
+      createTextPage(['The display shows E1 when the tank is empty, and E2 when it is too hot.']),
+    );
+    expect(texts.E1).toBe('The display shows E1 when the tank is empty,');
+  });
+
+  test('takes the subject of a page from its running header', async () => {
+    const layouts = ['The lamp is off.', 'The fan is loud.', 'H3: Defrosting.'].map((text) =>
+      createLayout(placeLine('Troubleshooting', 50, 30), placeLine(text, 50, 200)),
+    );
+    expect(await extractTexts(...layouts)).toEqual({ H3: 'Defrosting.' });
   });
 
   test('adds the step that leads to a displayed symbol', async () => {

@@ -37,6 +37,13 @@ test('keeps a repeated chapter title on its first page only', async () => {
   expect(texts.map(([text]) => text)).toEqual(['Care', BODY_TEXTS[1], BODY_TEXTS[2]]);
 });
 
+test('keeps a sentence that ends the first paragraph of several pages', async () => {
+  const texts = await readTextsWith((index) =>
+    placeLines([`Tray ${'ABC'[index]} is not supplied with`, 'every model.'], 50, 40),
+  );
+  expect(texts[1][0]).toBe('Tray B is not supplied with every model.');
+});
+
 test('keeps codes that head consecutive pages', async () => {
   const texts = await readTextsWith((index) => placeLine(`E-${index + 1}`, 50, 40));
   expect(texts.map(([text]) => text)).toEqual(['E-1', 'E-2', 'E-3']);

@@ -64,6 +64,16 @@ describe('reading order', () => {
     ]);
   });
 
+  test('reads across the gap that an icon leaves in a sentence', () => {
+    expect(
+      readTexts(
+        placeLine('Hold the key', 50, 130),
+        placeLine('for two seconds.', 150, 130),
+        placeLine('Wait.', 50, 160),
+      ),
+    ).toEqual(['Hold the key for two seconds.', 'Wait.']);
+  });
+
   test('separates a note that is drawn across the body', () => {
     const note = placeLines(['Soft water needs less salt', 'than hard water does.'], 60, 135, { size: 11 });
     expect(readTexts(placeParagraph(FILTER_TEXT, 50, 130), note)).toEqual([
