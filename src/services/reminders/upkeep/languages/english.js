@@ -9,10 +9,14 @@ const ADVERB_END =
 const CYCLE_NOUN = '(?:cycle|program(?:me)?|course|function|wash)';
 const UPKEEP_CYCLE = `(?:\\S+ ){0,3}(?:\\S*clean|descal|care|maintenance|empty|hot)\\S* ${CYCLE_NOUN}`;
 
+// Conjunctions, prepositions, adverbs, auxiliary verbs and determiners, which end the name of a part.
 const NOUN_PHRASE_END_PATTERN = createWordPattern(
-  'and|or|at|to|with|without|by|in|into|on|for|from|under|using|if|when|whenever|as|after|before|so|that|which',
-  'about|around|approx\\w*|once|regularly|periodically|thoroughly|carefully|is|are|should|must|needs?|can|may|will',
-  'depending|inside|outside(?! of)|out|off|down|up|has|have|requires?|be|every|each|manually|frequently|gently|either|then|but|this|these',
+  'and|or|but|either|then|if|when|whenever|as|so|that|which',
+  'at|to|with|without|by|in|into|on|for|from|under|using|after|before|about|around|depending',
+  'inside|outside(?! of)|out|off|down|up',
+  'approx\\w*|once|regularly|periodically|thoroughly|carefully|manually|frequently|gently',
+  'is|are|be|has|have|should|must|needs?|requires?|can|may|will',
+  'every|each|this|these',
 );
 const LEADING_WORDS_PATTERN = /^(?:(?:out|off|down|up|of|all)\s+)+/i;
 const DETERMINER_PATTERN = /^(?:the|your|this|these|both|an?)\s+/i;
