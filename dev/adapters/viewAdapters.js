@@ -46,5 +46,5 @@ export function createPreviewViewAdapters({ controls }) {
 const styles = StyleSheet.create({
   table: { alignItems: 'center', backgroundColor: '#2e2721' },
   litTable: { backgroundColor: '#5a4c40' },
-  subject: { top: '22%', width: '68%', height: '60%', transform: [{ rotate: '-1.5deg' }] },
+  subject: { top: '23%', width: '68%', height: '60%', transform: [{ rotate: '-1.5deg' }] },
 });

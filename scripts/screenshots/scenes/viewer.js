@@ -2,22 +2,26 @@ import { FAKE_LINKS } from '../../../dev/standIns/httpAdapter.js';
 import { openPreview, setControls } from '../../preview/previewPage.js';
 import { scene } from '../scene.js';
 
-const RENDER_MILLISECONDS = 2000;
-
 scene('viewer', async ({ page, t, capture }) => {
   const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
   const pressMenuItem = async (key) => {
     await pressButton(t('common:actions.more'));
     await pressButton(t(key));
   };
+  const waitForThumbnail = (pageNumber) =>
+    page
+      .getByRole('button', { name: t('viewer:pages.page', { pageNumber }), exact: true })
+      .last()
+      .locator('img')
+      .waitFor();
   await openPreview(page, { scenario: 'sample' });
   await page.getByRole('button', { name: /^Dishwasher/ }).click();
   await page.getByRole('button', { name: /^User manual/ }).click();
-  await page.waitForTimeout(RENDER_MILLISECONDS);
+  await waitForThumbnail(7);
   await capture('viewer-cover');
 
   await pressButton(t('viewer:pages.title'));
-  await page.waitForTimeout(RENDER_MILLISECONDS);
+  await waitForThumbnail(15);
   await capture('viewer-grid');
   await page.getByLabel(t('viewer:pages.goTo')).fill('12');
   await pressButton(t('viewer:pages.go'));
@@ -49,7 +53,7 @@ scene('viewer', async ({ page, t, capture }) => {
   await pressButton(
     t('ask:citation.label', { pageNumber: 12, title: 'User manual', productName: 'Dishwasher' }),
   );
-  await page.waitForTimeout(RENDER_MILLISECONDS);
+  await waitForThumbnail(15);
   await capture('viewer-citation');
 });
 

@@ -98,11 +98,15 @@ function MultiPhotoCamera({ draft, pages, remainingPageCount, pageQueue, onSelec
 }
 
 /** The camera for a draft's pages, with the preview and the retake of one page. */
-export function DraftCamera(props) {
+export function DraftCamera({ reloadDraft, ...props }) {
   const { draft, pages } = props;
   const { t } = useTranslation('capture');
   const context = useServiceContext();
-  const pageQueue = usePageQueue((uri) => addCapturePage(context, draft, uri));
+  const pageQueue = usePageQueue(async (uri) => {
+    await addCapturePage(context, draft, uri);
+    // The photo counts as pending until `pages` holds it; otherwise Done would be disabled in between.
+    await reloadDraft();
+  });
   const [previewPageId, setPreviewPageId] = useState(null);
   const [retakePage, setRetakePage] = useState(null);
 

@@ -34,7 +34,10 @@ function ManualPageRetake({ manualId, pageNumber, onExit }) {
 
 function DraftCapture({ draft, onExit }) {
   const draftQuery = useServiceQuery(getCaptureDraft, [draft], { topics: ['capture'] });
-  if (draftQuery.data) return <DraftCamera draft={draft} {...draftQuery.data} onExit={onExit} />;
+  if (draftQuery.data)
+    return (
+      <DraftCamera draft={draft} {...draftQuery.data} reloadDraft={draftQuery.refetch} onExit={onExit} />
+    );
   return (
     <Screen header={<StackHeader hasCloseIcon />}>
       <QueryFallback query={draftQuery} />

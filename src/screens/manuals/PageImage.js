@@ -42,7 +42,7 @@ export function PageImage({ manual, pageNumber, bounds, isCurrent, query, curren
       aria-hidden={!isCurrent}
       style={[styles.page, size, { backgroundColor: palette.paper, boxShadow: palette.cardShadow }]}
     >
-      {uriQuery.isPending && <ActivityIndicator color={palette.accentFill} />}
+      {uriQuery.isPending && <ActivityIndicator aria-hidden color={palette.accentFill} />}
       {uriQuery.isError && (
         <>
           <Icon name="image-broken-variant" color="textOnPaper" size={40} />

@@ -29,16 +29,16 @@ export function useManualSearch(manual, pageNumber, showPage) {
   // After a swipe to another page, the count follows the page.
   const isSelectionShown = selection?.query === query && hits[selection.hitIndex]?.pageNumber === pageNumber;
   const hitIndex = isSelectionShown ? selection.hitIndex : findNearestHitIndex(hits, pageNumber);
+  const currentHit = hits[hitIndex] ?? null;
 
   function selectHit(index) {
-    if (hits.length === 0) return;
     const wrappedIndex = (index + hits.length) % hits.length;
     setSelection({ query, hitIndex: wrappedIndex });
     showPage(hits[wrappedIndex].pageNumber);
   }
 
   const showNearestHit = useEffectEvent(() => {
-    if (selection?.query !== query) selectHit(hitIndex);
+    if (currentHit) showPage(currentHit.pageNumber);
   });
   useEffect(() => {
     if (hasResult) showNearestHit();
@@ -48,12 +48,6 @@ export function useManualSearch(manual, pageNumber, showPage) {
     if (hitsQuery.error) showErrorToast(hitsQuery.error);
   }, [hitsQuery.error]);
 
-  function changeText(changedText) {
-    if (changedText.trim() !== text.trim()) setSelection(null);
-    setText(changedText);
-  }
-
-  const currentHit = hits[hitIndex] ?? null;
   return {
     text,
     query,
@@ -61,7 +55,7 @@ export function useManualSearch(manual, pageNumber, showPage) {
     hitCount: hits.length,
     hitIndex,
     currentHit,
-    changeText,
+    changeText: setText,
     showNextHit: () => selectHit(currentHit?.pageNumber === pageNumber ? hitIndex + 1 : hitIndex),
     showPreviousHit: () => selectHit(hitIndex - 1),
   };
