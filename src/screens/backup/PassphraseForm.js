@@ -56,6 +56,12 @@ export function PassphraseForm({ isChange, submitLabel, onSaved }) {
           {t(isChange ? 'passphrase.changeMessage' : 'passphrase.setMessage')}
         </StyledText>
       </View>
+      <Notice
+        icon="alert-outline"
+        tone="warning"
+        title={t('passphrase.warningTitle')}
+        message={t('passphrase.warningMessage')}
+      />
       <FormTextField
         {...fieldProps}
         name="passphrase"
@@ -72,12 +78,6 @@ export function PassphraseForm({ isChange, submitLabel, onSaved }) {
         label={t('passphrase.confirmationLabel')}
         returnKeyType="done"
         onSubmitEditing={() => submission.run()}
-      />
-      <Notice
-        icon="alert-outline"
-        tone="warning"
-        title={t('passphrase.warningTitle')}
-        message={t('passphrase.warningMessage')}
       />
       {discardSheet}
     </Screen>
