@@ -2,86 +2,46 @@ import { selectChunks } from '../../database/chunks.js';
 import { selectReadyManualIndexes } from '../../database/manualIndexes.js';
 import { AppError } from '../errors.js';
 import { answerErrorCodeQuestion } from './errorCodeAnswer.js';
-import { formatAnswerText } from './formatAnswerText.js';
-import { createPassage, mergeBoxes } from './passages/createPassage.js';
+import { createPassages, listNeighbourIds, mergeBoxes } from './passages/createPassages.js';
 import { isAnswer } from './search/coverage.js';
 import { resolveScope, searchChunks } from './search/searchChunks.js';
-import { P } from './search/P.js';
 
 export const MAX_QUESTION_LENGTH = 500;
 const RETRIEVED_CHUNK_COUNT = 5;
-const NEIGHBOUR_OFFSETS = [-4, -3, -2, -1, 1, 2, 3, 4];
+const MIN_RUNNER_UP_SCORE_RATIO = 0.75;
 
 function createAnswer(passages, retrievedChunks) {
-  return {
-    kind: passages.length > 0 ? 'passage' : 'notFound',
-    passages,
-    suggestedCodes: [],
-    retrievedChunks,
-  };
+  return { kind: passages.length > 0 ? 'passage' : 'notFound', passages, suggestedCodes: [], retrievedChunks };
 }
 
 function describeChunk({ productId, manualId, pageNumber, heading, language, blocks }) {
-  const text = blocks
-    .map((block) => (block.marker ? `${block.marker} ${block.text}` : block.text))
-    .join('\n');
-  return {
-    productId,
-    manualId,
-    pageNumber,
-    heading,
-    text,
-    box: mergeBoxes(blocks.map((block) => block.box)),
-    language,
-  };
+  const text = blocks.map((block) => (block.marker ? `${block.marker} ${block.text}` : block.text)).join('\n');
+  const box = mergeBoxes(blocks.map((block) => block.box));
+  return { productId, manualId, pageNumber, heading, text, box, language };
 }
 
-function isSamePlace(first, second) {
-  return (
-    first.manualId === second.manualId &&
-    first.pageNumber === second.pageNumber &&
-    first.sectionNumber === second.sectionNumber &&
-    first.headingTerms === second.headingTerms
-  );
-}
-
-/** Returns the best chunk if it covers the question, and a close runner-up from another section. */
+/** Returns the best chunk if it covers the question, and a close runner-up that does not repeat it. */
 function selectAnswerChunks(query, [best, ...others]) {
   if (!best || !isAnswer(query, best)) return [];
   const runnerUp = others.find(
-    (chunk) => chunk.bodyTerms !== best.bodyTerms && chunk.headingTerms !== best.headingTerms,
+    (chunk) =>
+      chunk.score >= MIN_RUNNER_UP_SCORE_RATIO * best.score &&
+      chunk.language === best.language &&
+      (chunk.productId !== best.productId || chunk.headingTerms !== best.headingTerms) &&
+      isAnswer(query, chunk),
   );
-  return runnerUp && runnerUp.score >= P.SECOND * best.score && isAnswer(query, runnerUp)
-    ? [best, runnerUp]
-    : [best];
+  return runnerUp ? [best, runnerUp] : [best];
 }
 
-async function answerFromChunks(database, text, scope) {
-  const { query, rankedChunks } = await searchChunks(database, text, scope);
-  const topChunks = rankedChunks
-    .filter((chunk, rank) => rank === rankedChunks.findIndex((other) => isSamePlace(chunk, other)))
-    .slice(0, RETRIEVED_CHUNK_COUNT);
+async function answerFromChunks(transaction, text, scope) {
+  const { query, rankedChunks } = await searchChunks(transaction, text, scope);
+  const topChunks = rankedChunks.slice(0, RETRIEVED_CHUNK_COUNT);
   const answerChunks = selectAnswerChunks(query, topChunks);
-  const neighbourIds = answerChunks.flatMap(({ id }) => NEIGHBOUR_OFFSETS.map((offset) => id + offset));
-  const storedChunks = await selectChunks(database, [...topChunks.map(({ id }) => id), ...neighbourIds]);
-  const chunksById = new Map(storedChunks.map((chunk) => [chunk.id, chunk]));
-  const completeChunk = (chunk) => ({
-    ...chunk,
-    ...chunksById.get(chunk.id),
-    productId: scope.indexes.find((index) => index.manualId === chunk.manualId).productId,
-  });
-  const limits = [
-    { maxLength: P.LENGTH, maxProcedureLength: P.PROC_LENGTH, maxStepsLength: P.STEPS_LENGTH },
-    { maxLength: P.SECOND_LENGTH, maxProcedureLength: P.SECOND_LENGTH, maxStepsLength: P.SECOND_LENGTH },
-  ];
-  const passages = answerChunks.map((chunk, rank) =>
-    createPassage(query, completeChunk(chunk), chunksById, limits[rank]),
-  );
-  const isShort = formatAnswerText({ passages }).length <= 1100;
-  return createAnswer(
-    isShort ? passages : passages.slice(0, 1),
-    topChunks.map(completeChunk).map(describeChunk),
-  );
+  const chunkIds = [...topChunks.map((chunk) => chunk.id), ...answerChunks.flatMap(listNeighbourIds)];
+  const chunksById = new Map((await selectChunks(transaction, chunkIds)).map((chunk) => [chunk.id, chunk]));
+  const addBlocks = (chunk) => ({ ...chunk, ...chunksById.get(chunk.id) });
+  const passages = createPassages(query, answerChunks.map(addBlocks), chunksById);
+  return createAnswer(passages, topChunks.map(addBlocks).map(describeChunk));
 }
 
 /**
@@ -91,7 +51,9 @@ async function answerFromChunks(database, text, scope) {
 export async function answerQuestion(context, { text, productId = null }) {
   const length = [...text].length;
   if (length > MAX_QUESTION_LENGTH) {
-    throw new AppError('QUESTION_TOO_LONG', `question length ${length} exceeds ${MAX_QUESTION_LENGTH}`);
+    throw new AppError('QUESTION_TOO_LONG', `text length ${length} exceeds MAX_QUESTION_LENGTH ${MAX_QUESTION_LENGTH}`, {
+      details: { maxLength: MAX_QUESTION_LENGTH },
+    });
   }
   const indexes = await selectReadyManualIndexes(context.database, productId);
   if (indexes.length === 0) return createAnswer([], []);
@@ -99,5 +61,6 @@ export async function answerQuestion(context, { text, productId = null }) {
   const isWholeLibrary = productId === null && scope.indexes.length === indexes.length;
   const productIds = isWholeLibrary ? null : [...new Set(scope.indexes.map((index) => index.productId))];
   const codeAnswer = await answerErrorCodeQuestion(context, { text, productIds });
-  return codeAnswer ?? answerFromChunks(context.database, text, scope);
+  // The transaction keeps indexing and deletion from changing the chunks between the search's queries.
+  return codeAnswer ?? context.database.runTransaction((transaction) => answerFromChunks(transaction, text, scope));
 }

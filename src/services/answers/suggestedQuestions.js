@@ -6,8 +6,9 @@ import { answerQuestion } from './answerQuestion.js';
 const MAX_SUGGESTION_COUNT = 4;
 const MAX_ATTEMPT_COUNT = 12;
 const MAX_HEADING_LENGTH = 45;
-const SECTION_NUMBER_PATTERN = /^[\d.)\s]+/;
-const UNSUITABLE_HEADING_PATTERN = /[\d:;!•|/(]|^.{0,3}$|\s(a|an|and|for|of|the|to|your)$/i;
+const HEADING_MARKUP_PATTERN = /^[\d.)\s<[-]+|[\s.>\]]+$/g;
+const UNSUITABLE_HEADING_PATTERN = /[\d:;,.!+•|/(]|^.{0,3}$|\s(a|an|and|for|of|the|to|your)$/i;
+const MIN_SCORE = 2;
 // These two are tested against the folded heading.
 const BOILERPLATE_PATTERN =
   /warning|caution|danger|^note|important|safety (in|pre)|content|index|introduction|general|dear|warnung|achtung|vorsicht|hinweis|inhalt|avertissement|attention|remarque|sommaire|consignes/;
@@ -36,7 +37,7 @@ function phraseQuestion(heading, language) {
   if (verb) return `How do I ${verb} ${otherWords.join(' ').replace(/^your /, 'the ')}?`;
   if (language === 'fr' && FRENCH_INFINITIVE_PATTERN.test(lowerCaseHeading))
     return `Comment ${lowerCaseHeading} ?`;
-  return heading === heading.toUpperCase() ? heading[0] + lowerCaseHeading.slice(1) : heading;
+  return heading[0].toUpperCase() + (heading === heading.toUpperCase() ? lowerCaseHeading : heading).slice(1);
 }
 
 /** Returns a manual's suggestions, most useful first, in the phone's language if the manual has it. */
@@ -44,7 +45,7 @@ async function listCandidates(context, { manualId, languages }) {
   const language = languages.find((code) => code === context.deviceLocale.getLanguageCode()) ?? languages[0];
   const rows = await selectHeadings(context.database, manualId, language);
   return rows
-    .map(({ heading, hasSteps }) => ({ heading: heading.replace(SECTION_NUMBER_PATTERN, ''), hasSteps }))
+    .map(({ heading, hasSteps }) => ({ heading: heading.replace(HEADING_MARKUP_PATTERN, ''), hasSteps }))
     .filter(
       ({ heading }) => heading.length <= MAX_HEADING_LENGTH && !UNSUITABLE_HEADING_PATTERN.test(heading),
     )
@@ -59,12 +60,13 @@ async function listCandidates(context, { manualId, languages }) {
       ];
       return { text, heading, manualId, score: qualities.filter(Boolean).length };
     })
+    .filter(({ score }) => score >= MIN_SCORE)
     .sort((first, second) => second.score - first.score);
 }
 
 async function isAnsweredUnderHeading(context, { text, heading, manualId }, productId) {
   const [passage] = (await answerQuestion(context, { text, productId })).passages;
-  return passage?.manualId === manualId && Boolean(passage.heading?.endsWith(heading));
+  return passage?.manualId === manualId && Boolean(passage.heading?.includes(heading));
 }
 
 /**

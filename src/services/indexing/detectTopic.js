@@ -4,15 +4,11 @@ import { foldText } from '../foldText.js';
 const TOPIC_PATTERNS = [
   [
     'troubleshooting',
-    /trouble ?sho|problem|symptom|\berrors?\b|\bcauses?\b|\bfaults?\b|malfunction|remed|\bsolutions?$|not work|what to do|before (you )?call|storung|ursache|abhilfe|fehler|was tun|depannage|anomalie|\bpannes\b|que faire|\bcausa/,
+    /trouble|\bissues?\b|(n['’]t|not) work|won['’]t|can['’]t|problem|symptom|\berrors?\b|\bcauses?\b|\bfaults?\b|malfunction|remed|\bsolutions?$|what to do|before (you )?call|storung|ursache|abhilfe|fehler|was tun|depannage|anomalie|\bpannes\b|que faire|\bcausa/,
   ],
   [
     'specifications',
     /specification|technical (data|details|information)|consumption|product fiche|data ?sheet|technische (daten|angaben)|verbrauchswerte|datenblatt|(donnees|caracteristiques|fiche) technique|fiche (du )?produit/,
-  ],
-  [
-    'safety',
-    /safety (in|pre|first|notes|warn)|safeguards|sicherheits(hinweis|anweis)|(consignes|instructions|precautions) de securite/,
   ],
 ];
 

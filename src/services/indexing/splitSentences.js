@@ -1,6 +1,6 @@
-// A period ends a sentence only after three or more characters of one word, which excludes "e.g." and "z. B.".
-const SENTENCE_END_PATTERN = /(?:[^\s.]{3}|[\d)]|°[CF])[.!?]+["”»)]?\s+(?=[A-ZÀ-ÞА-Я"“«¿])|[。！？]|\n/g;
-const ABBREVIATION_PATTERN = /\b(?:approx|max|min|fig|abb|bzw|ggf|evtl|inkl|env|ref)\.\s+$/i;
+// A period ends a sentence only after two or more characters of one word, which excludes "e.g." and "z. B.".
+const SENTENCE_END_PATTERN = /(?:[^\s.]{2}|[\d)]|°[CF])[.!?]+["”»)]?\s+(?=[A-ZÀ-ÞА-Я"“«¿])|[。！？]|\n/g;
+const ABBREVIATION_PATTERN = /\b(?:approx|ca|no|nr|pp|vs|max|min|fig|abb|bzw|ggf|evtl|inkl|env|ref)\.\s+$/i;
 const ABBREVIATION_WINDOW_LENGTH = 10;
 
 /** Splits text after each sentence and at each line break. Joining the result gives `text` again. */

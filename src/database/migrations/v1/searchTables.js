@@ -16,7 +16,7 @@ export const SEARCH_TABLES = `
     sectionNumber INTEGER NOT NULL,
     language TEXT NOT NULL,
     kind TEXT NOT NULL CHECK (kind IN ('text', 'steps', 'tableRow', 'navigation')),
-    topic TEXT CHECK (topic IN ('troubleshooting', 'specifications', 'safety')),
+    topic TEXT CHECK (topic IN ('troubleshooting', 'specifications')),
     heading TEXT,
     headingTerms TEXT NOT NULL,
     contextTerms TEXT NOT NULL,

@@ -5,7 +5,7 @@ export const ENGLISH_SYNONYMS = `
   activate, enable, engage > turn on, switch on, set
   deactivate, disable, disengage > turn off, switch off, cancel, release
   start, begin, launch > run, turn on, switch on, operate
-  stop, cancel, abort, terminate, interrupt > pause, end, reset, turn off
+  stop, cancel, abort, terminate, interrupt > pause, end, reset, turn off, off
   pause, suspend > interrupt, stop
   finish, end, complete, done, over
   restart, reboot > reset
@@ -156,7 +156,7 @@ export const ENGLISH_SYNONYMS = `
   drain, empty, pump out > discharge, drainage
   inlet, intake > supply
   filter, strainer, sieve, trap, mesh
-  tank, reservoir, container
+  tank, reservoir > container
   drawer, dispenser, compartment > tray
   shelf, shelves, rack > tray, basket, grid
   fan, blower, ventilator > airflow
@@ -170,7 +170,8 @@ export const ENGLISH_SYNONYMS = `
   dryer, drier, tumble dryer
   laundry, clothes, clothing, garments, washing > load, items, fabric, textiles
   detergent, soap, washing powder, washing liquid > powder, tablet, cleaner
-  tablet, tab, pod, capsule > detergent
+  tablet, tab > detergent
+  pod, capsule > tablet
   softener, conditioner, fabric softener, fabric conditioner
   drum, tub > basket
   spin, spinning, wring > rpm
@@ -306,7 +307,6 @@ export const ENGLISH_SYNONYMS = `
   fire, flames, burning > smoke
   shock, tingle > electric shock, earth
   pacemaker, implant > medical
-  pet, dog, cat, animal
   celsius, centigrade, fahrenheit > temperature unit
   daylight saving, summer time, dst > clock, time
   standby, idle, sleep mode

@@ -10,7 +10,7 @@ function isFigureLabel({ type, text }) {
 }
 
 /**
- * Returns the sentences of consecutive prose chunks as { text, terms, line, block, chunkId, pageNumber }, where
+ * Returns the sentences of consecutive prose chunks as { text, line, block, chunkId, pageNumber }, where
  * `line` holds the matched concepts. The heading of a subsection is a sentence too.
  */
 export function listSentences(concepts, chunks) {
@@ -19,14 +19,14 @@ export function listSentences(concepts, chunks) {
     const termLines = chunk.bodyTerms.split('\n');
     const sentences = chunk.blocks
       .flatMap((block) => splitBlockSentences(block).map((text) => ({ text, block })))
-      .map((sentence, index) => ({ ...sentence, terms: termLines[index], line: matchLine(termLines[index]) }))
+      .map((sentence, index) => ({ ...sentence, line: matchLine(termLines[index]) }))
       .filter(
         ({ block, line }) =>
           line.hits.length > 0 || !isFigureLabel(block) || chunk.blocks.every(isFigureLabel),
       );
     if (chunkIndex > 0 && chunk.heading && chunk.sectionNumber !== chunks[chunkIndex - 1].sectionNumber) {
       const block = { type: 'paragraph', text: chunk.heading, box: chunk.blocks[0].box, isSubheading: true };
-      sentences.unshift({ text: chunk.heading, block, terms: '', line: matchLine('') });
+      sentences.unshift({ text: chunk.heading, block, line: matchLine('') });
     }
     return sentences.map((sentence) => ({ ...sentence, chunkId: chunk.id, pageNumber: chunk.pageNumber }));
   });

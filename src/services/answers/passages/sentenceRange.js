@@ -1,7 +1,12 @@
 import { isStep } from '../../indexing/createChunks.js';
 import { containsFigure } from '../search/figures.js';
 import { getBestHits, sumWeights } from '../search/matchTerms.js';
-import { P } from '../search/P.js';
+
+// To be quoted instead of the section's start, a sentence must add this share of the heading's matched weight.
+const MIN_ADDED_WEIGHT_RATIO = 0.25;
+const REPEATED_CONCEPT_FACTOR = 0.3;
+const FIGURE_FACTOR = 1.5;
+const LEADING_CONTEXT_RATIO = 0.2;
 
 // A range is [start, end): indexes into the section's sentences.
 
@@ -12,14 +17,14 @@ function measureLength(sentences, start, end) {
 /** Returns the index of the chunk's sentence that adds most to what the heading says, or 0 if none adds much. */
 function findAnchor({ concepts, intent }, chunk, sentences) {
   const headingValues = getBestHits(concepts, [chunk.match.heading], 'value');
-  const minScore = P.MIN_ADDED * sumWeights(concepts, headingValues);
-  const scores = sentences.map(({ chunkId, line, terms }) => {
+  const minScore = MIN_ADDED_WEIGHT_RATIO * sumWeights(concepts, headingValues);
+  const scores = sentences.map(({ chunkId, line }) => {
     if (chunkId !== chunk.id) return 0;
     const values = getBestHits(concepts, [line], 'value');
     const addedValues = values.map((value, index) => (headingValues[index] > 0 ? 0 : value));
     const addedWeight = sumWeights(concepts, addedValues);
-    const score = addedWeight + P.REPEATED * sumWeights(concepts, values);
-    if (containsFigure(terms, intent)) return P.FIGURE * (score + minScore);
+    const score = addedWeight + REPEATED_CONCEPT_FACTOR * sumWeights(concepts, values);
+    if (containsFigure(line.text, intent)) return FIGURE_FACTOR * (score + minScore);
     return addedWeight > minScore ? score : 0;
   });
   return scores.indexOf(Math.max(...scores));
@@ -44,7 +49,7 @@ function growRange(sentences, [start, end], maxLength) {
   const fits = (from, to) =>
     from >= 0 && to <= sentences.length && measureLength(sentences, from, to) <= maxLength;
   let [from, to] = [start, end];
-  while (fits(from - 1, to) && measureLength(sentences, from - 1, start) <= P.LEAD * maxLength) from -= 1;
+  while (fits(from - 1, to) && measureLength(sentences, from - 1, start) <= LEADING_CONTEXT_RATIO * maxLength) from -= 1;
   while (fits(from, to + 1)) to += 1;
   while (fits(from - 1, to)) from -= 1;
   while (to > end && sentences[to - 1].block.isSubheading) to -= 1;

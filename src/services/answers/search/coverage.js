@@ -1,62 +1,97 @@
-import { getBestHits, sumWeights } from './matchTerms.js';
-import { P } from './P.js';
+import { isRequired } from './concepts.js';
+import { getBestHits, listLines, sumWeights } from './matchTerms.js';
+import { STRENGTHS } from './strengths.js';
 
-/** Returns how fully each concept is covered by the headings and by the two adjacent sentences that match best. */
-function computeCredits(concepts, { match, lines }) {
-  const windows = match.body.map((_, index) =>
-    getBestHits(concepts, [...match.context, ...match.body.slice(index, index + 2)], 'strength'),
-  );
-  const inHeading = getBestHits(concepts, [match.heading], 'strength');
-  const anywhere = getBestHits(concepts, lines, 'strength');
-  const toCredit = (strength, relatedCredit) =>
-    strength > P.RELATED_STRENGTH ? 1 : strength && relatedCredit;
-  const options = windows.map((inWindow) =>
-    concepts.map((_, index) =>
-      Math.max(
-        toCredit(inHeading[index], P.REL_HEAD),
-        toCredit(inWindow[index], P.REL_BODY),
-        P.FAR * toCredit(anywhere[index], P.REL_BODY),
-      ),
-    ),
-  );
-  return options.reduce((best, credits) =>
-    sumWeights(concepts, credits) > sumWeights(concepts, best) ? credits : best,
-  );
-}
+// The share of the question's weight that a chunk must cover. A troubleshooting entry needs least,
+// because people describe a symptom in many words of their own.
+const MIN_COVERAGE = 0.6;
+const MIN_SYMPTOM_COVERAGE = 0.5;
+const MIN_REMEDY_COVERAGE = 0.35;
+// Added where the heading does not name the subject: a passing mention is rarely an answer, least of all to "how".
+const UNTITLED_MARGIN = 0.1;
+const UNTITLED_PROCEDURE_MARGIN = 0.2;
 
-/** Returns the share of the required concepts' weight that the chunk holds. */
-export function computeCoverage({ concepts, intent }, chunk) {
-  const credits = computeCredits(concepts, chunk);
-  const coveredClauses = new Set(
-    concepts
-      .filter((concept, index) => !concept.isOptional && credits[index] > 0)
-      .map((concept) => concept.clauseIndex),
-  );
-  const demands = concepts.map((concept) => {
-    if (concept.isOptional) return 0;
-    const isUnknown = concept.alternatives.length === 0 && !concept.hasSynonyms;
-    return (
-      (isUnknown ? (intent === 'symptom' ? P.UNKNOWN_SYMPTOM : P.UNKNOWN) : 1) *
-      (coveredClauses.has(concept.clauseIndex) ? 1 : P.ASIDE)
-    );
+// How much of a concept a hit covers.
+const HEADING_CREDITS = { equivalent: 1, related: 0.8 };
+const BODY_CREDITS = { equivalent: 0.8, related: 0.3 };
+const DISTANT_SENTENCE_FACTOR = 0.6;
+const SEPARATED_TERM_FACTOR = 0.4;
+const WINDOW_SENTENCE_COUNT = 2;
+const MAX_TERM_PART_DISTANCE = 3;
+
+// How much of a concept's weight needs covering.
+const GENERIC_DEMAND = 0.4;
+const GENERIC_SYMPTOM_DEMAND = 0.8;
+const INCIDENTAL_WORD_DEMAND = 0.4;
+const OTHER_CLAUSE_DEMAND = 0.4;
+
+function listCredits(concepts, lines, credits) {
+  return getBestHits(concepts, lines, 'strength').map((strength) => {
+    if (strength > STRENGTHS.equivalent) return 1;
+    if (strength > STRENGTHS.related) return credits.equivalent;
+    return strength > 0 ? credits.related : 0;
   });
-  const total = sumWeights(concepts, demands);
-  return (
-    total &&
-    sumWeights(
-      concepts,
-      demands.map((demand, index) => demand * credits[index]),
-    ) / total
-  );
 }
 
+/** Returns how fully each concept is covered, by the headings and the adjacent sentences that cover most. */
+function computeCredits(concepts, match) {
+  const inHeading = listCredits(concepts, [match.heading], HEADING_CREDITS);
+  const anywhere = listCredits(concepts, listLines(match), BODY_CREDITS);
+  return match.body
+    .map((_, start) => [...match.context, ...match.body.slice(start, start + WINDOW_SENTENCE_COUNT)])
+    .map((lines) =>
+      listCredits(concepts, lines, BODY_CREDITS).map((credit, index) =>
+        Math.max(credit, inHeading[index], DISTANT_SENTENCE_FACTOR * anywhere[index]),
+      ),
+    )
+    .reduce((best, credits) => (sumWeights(concepts, credits) > sumWeights(concepts, best) ? credits : best));
+}
+
+/** Tells whether concept `index` ends a term such as "air filter" whose words the chunk has only far apart. */
+function isSeparatedTerm(concepts, index, match) {
+  const [first, second] = [concepts[index - 1], concepts[index]];
+  if (first?.role !== 'subject' || second.role !== 'subject' || first.word !== second.previousWord) return false;
+  if (match.heading.hits.some(({ conceptIndex }) => conceptIndex === index - 1 || conceptIndex === index)) return false;
+  const isPair = (firstHit, secondHit) =>
+    firstHit.conceptIndex === index - 1 &&
+    secondHit.conceptIndex === index &&
+    Math.abs(firstHit.position - secondHit.position) <= MAX_TERM_PART_DISTANCE;
+  return !listLines(match).some(({ hits }) => hits.some((hit) => hits.some((other) => isPair(hit, other))));
+}
+
+function computeDemands({ concepts, intent }, credits) {
+  const covered = concepts.filter((concept, index) => isRequired(concept) && credits[index] > 0);
+  // Beside a recognized symptom, a word that neither the manuals nor the synonym maps know is incidental.
+  const isSymptomRecognized = intent === 'symptom' && covered.some((concept) => concept.role === 'subject' && concept.isInLexicon);
+  return concepts.map((concept) => {
+    if (!isRequired(concept)) return 0;
+    if (concept.role === 'generic') return intent === 'symptom' ? GENERIC_SYMPTOM_DEMAND : GENERIC_DEMAND;
+    const isIncidental = isSymptomRecognized && concept.alternatives.length === 0 && !concept.isInLexicon;
+    const isClauseCovered = covered.some(({ clauseIndex }) => clauseIndex === concept.clauseIndex);
+    return (isIncidental ? INCIDENTAL_WORD_DEMAND : 1) * (isClauseCovered ? 1 : OTHER_CLAUSE_DEMAND);
+  });
+}
+
+/** Returns the share of the question's weight that a ranked chunk covers, from 0 to 1. */
+export function computeCoverage(query, { match }) {
+  const { concepts, intent } = query;
+  const credits = computeCredits(concepts, match).map((credit, index) =>
+    intent !== 'symptom' && isSeparatedTerm(concepts, index, match) ? credit * SEPARATED_TERM_FACTOR : credit,
+  );
+  const demands = computeDemands(query, credits);
+  const totalWeight = sumWeights(concepts, demands);
+  const coveredWeight = sumWeights(concepts, demands.map((demand, index) => demand * credits[index]));
+  return totalWeight > 0 ? coveredWeight / totalWeight : 0;
+}
+
+function getThreshold({ concepts, intent }, { topic, match }) {
+  const isTitled = match.heading.hits.some((hit) => concepts[hit.conceptIndex].role === 'subject');
+  const untitledMargin = intent === 'procedure' ? UNTITLED_PROCEDURE_MARGIN : UNTITLED_MARGIN;
+  const symptomCoverage = topic === 'troubleshooting' ? MIN_REMEDY_COVERAGE : MIN_SYMPTOM_COVERAGE;
+  return (intent === 'symptom' ? symptomCoverage : MIN_COVERAGE) + (isTitled ? 0 : untitledMargin);
+}
+
+/** Tells whether a ranked chunk covers enough of the question to be shown as its answer. */
 export function isAnswer(query, chunk) {
-  if (chunk.kind === 'navigation') return false;
-  const threshold =
-    query.intent !== 'symptom'
-      ? P.MIN_COVERAGE
-      : chunk.topic === 'troubleshooting'
-        ? P.MIN_SYMPTOM_COVERAGE
-        : P.MIN_STATEMENT_COVERAGE;
-  return computeCoverage(query, chunk) >= threshold;
+  return chunk.kind !== 'navigation' && computeCoverage(query, chunk) >= getThreshold(query, chunk);
 }

@@ -1,13 +1,14 @@
 import { MAX_PHRASE_GAP } from '../../../database/chunks.js';
 
-function isPhraseAt(terms, position, otherTerms) {
-  const nearbyTerms = terms.slice(Math.max(0, position - MAX_PHRASE_GAP - 1), position + MAX_PHRASE_GAP + 2);
+function hasNearbyTerms(terms, position, otherTerms) {
+  const maxDistance = otherTerms.length + MAX_PHRASE_GAP;
+  const nearbyTerms = terms.slice(Math.max(0, position - maxDistance), position + maxDistance + 1);
   return otherTerms.every((term) => nearbyTerms.includes(term));
 }
 
 /**
- * Returns a function that finds the concepts in one line of index terms. Its result is
- * { termCount, hits: [{ conceptIndex, position, strength, value }] }.
+ * Returns a function that finds the concepts in one line of index terms. Its result, a matched line, is
+ * { text, termCount, hits: [{ conceptIndex, position, length, strength, value }] }.
  */
 export function createLineMatcher(concepts) {
   const patternsByFirstTerm = new Map();
@@ -19,17 +20,31 @@ export function createLineMatcher(concepts) {
     }
   });
 
-  return function matchLine(line) {
-    const terms = line === '' ? [] : line.split(' ');
+  return function matchLine(text) {
+    const terms = text === '' ? [] : text.split(' ');
     const hits = [];
     terms.forEach((term, position) => {
-      for (const { otherTerms, ...hit } of patternsByFirstTerm.get(term) ?? []) {
-        if (isPhraseAt(terms, position, otherTerms))
-          hits.push({ ...hit, position, length: otherTerms.length + 1 });
-      }
+      patternsByFirstTerm.get(term)?.forEach(({ conceptIndex, otherTerms, strength, value }) => {
+        if (!hasNearbyTerms(terms, position, otherTerms)) return;
+        hits.push({ conceptIndex, position, length: otherTerms.length + 1, strength, value });
+      });
     });
-    return { termCount: terms.length, hits };
+    return { text, termCount: terms.length, hits };
   };
+}
+
+/** Returns the chunks with `match`: the matched lines of the heading, the context and the body's sentences. */
+export function matchChunks(concepts, chunks) {
+  const matchLine = createLineMatcher(concepts);
+  const matchLines = (text) => text.split('\n').map(matchLine);
+  return chunks.map((chunk) => ({
+    ...chunk,
+    match: { heading: matchLine(chunk.headingTerms), context: matchLines(chunk.contextTerms), body: matchLines(chunk.bodyTerms) },
+  }));
+}
+
+export function listLines({ heading, context, body }) {
+  return [heading, ...context, ...body];
 }
 
 /** Returns, for each concept, the greatest `key` ('strength' or 'value') among its hits in `lines`. */
@@ -41,7 +56,12 @@ export function getBestHits(concepts, lines, key) {
   return best;
 }
 
-/** Returns the sum of each concept's weight times its entry in `values`. */
-export function sumWeights(concepts, values) {
-  return concepts.reduce((sum, concept, index) => sum + concept.weight * values[index], 0);
+/** Returns the sum of each concept's weight times its entry in `factors`. */
+export function sumWeights(concepts, factors) {
+  return concepts.reduce((sum, concept, index) => sum + concept.weight * factors[index], 0);
+}
+
+/** Returns the weight of the concepts that occur in `lines`, each times the value of its best hit. */
+export function sumMatchedWeights(concepts, lines) {
+  return sumWeights(concepts, getBestHits(concepts, lines, 'value'));
 }

@@ -7,8 +7,8 @@ const QUANTITY_PATTERN =
 const MEASURE_QUESTION_PATTERN =
   /^\W*(what|whats|which|welche\w*|quel\w*)\b.*\b(temperatur\w*|size|weight|capacit\w*|dimensions?|speed|pressure|voltage|wattage|consumption|gewicht|leistung|druck|taille|poids|quantite|puissance|pression|vitesse|taux|concentration)\b/;
 const SYMPTOM_PATTERN =
-  /\b(why|wrong|problems?|issues?|wont|cant|doesnt|isnt|not|unable|keeps|warum|wieso|nicht|was tun|pourquoi|pas|que faire)\b|n['’]t\b/;
-const PROCEDURE_PATTERN = /\b(how|steps|wie|comment|como|hoe)\b/;
+  /\b(why|wrong|problems?|issues?|wont|cant|doesnt|isnt|not|no|cannot|unable|keeps|fix|troubleshoot|warum|wieso|nicht|kein\w*|was tun|pourquoi|pas|que faire)\b|n['’]t\b/;
+const PROCEDURE_PATTERN = /\b(how|steps|make it|wie|comment|como|hoe)\b/;
 const QUESTION_WORD_PATTERN =
   /^\W*(what|whats|which|where|when|who|can|could|is|are|does|do|should|tell|explain|was|welche\w*|wo|wann|wer|kann|darf|ist|quel\w*|qu|que|qui|ou|quand|est|peut|puis|faut)\b/;
 

@@ -1,6 +1,11 @@
+import { NEGATION_TERM } from '../../indexing/terms/extractTerms.js';
+import { isRequired } from './concepts.js';
 import { containsFigure } from './figures.js';
-import { createLineMatcher, getBestHits, sumWeights } from './matchTerms.js';
-import { P } from './P.js';
+import { listLines, matchChunks } from './matchTerms.js';
+import { computeRelevance } from './relevance.js';
+
+const CANDIDATE_COUNT = 60;
+const CANDIDATE_HEADING_FACTOR = 1.5;
 
 /** Returns the ids of the chunks that hold the most concept weight, judged from the postings alone. */
 export function selectCandidateIds(concepts) {
@@ -10,143 +15,66 @@ export function selectCandidateIds(concepts) {
     const keepBest = (id, value) => values.set(id, Math.max(value, values.get(id) ?? 0));
     for (const { value, chunkIds, headingChunkIds } of alternatives) {
       for (const id of chunkIds) keepBest(id, value);
-      for (const id of headingChunkIds) keepBest(id, 1.5 * value);
+      for (const id of headingChunkIds) keepBest(id, CANDIDATE_HEADING_FACTOR * value);
     }
-    for (const [id, value] of values) scores.set(id, (scores.get(id) ?? 0) + weight * value);
+    values.forEach((value, id) => scores.set(id, (scores.get(id) ?? 0) + weight * value));
   }
   return [...scores]
-    .sort((first, second) => second[1] - first[1])
-    .slice(0, P.CANDIDATES)
+    .sort(([, firstScore], [, secondScore]) => secondScore - firstScore)
+    .slice(0, CANDIDATE_COUNT)
     .map(([id]) => id);
 }
 
-/** BM25F over the heading, the context and the body. */
-function scoreFields(concepts, { heading, context, body }) {
-  const bodyLength = body.reduce((sum, line) => sum + line.termCount, 0);
-  const fields = [
-    [[heading], P.HEADING],
-    [context, P.CONTEXT],
-    [body, 1 / (1 - P.B + (P.B * bodyLength) / P.AVG)],
-  ];
-  const frequencies = concepts.map(() => 0);
-  for (const [lines, fieldWeight] of fields) {
-    for (const { hits } of lines)
-      for (const hit of hits) frequencies[hit.conceptIndex] += fieldWeight * hit.value;
-  }
-  const bestValues = getBestHits(concepts, [heading, ...context, ...body], 'value');
-  return sumWeights(
-    concepts,
-    frequencies.map(
-      (frequency, index) =>
-        frequency && (bestValues[index] * frequency) / (frequency + P.K1 * bestValues[index]),
-    ),
-  );
+function hasRequestedFigure({ concepts, intent }, { kind, match }) {
+  const isOnSubject = (line) => line.hits.some((hit) => isRequired(concepts[hit.conceptIndex]));
+  const isWhollyOnSubject = kind === 'tableRow' || (intent === 'duration' && isOnSubject(match.heading));
+  return match.body.some((line) => containsFigure(line.text, intent) && (isWhollyOnSubject || isOnSubject(line)));
 }
 
-/** The concept weight in the best single sentence, read together with the heading. */
-function scoreBestSentence(concepts, { heading, body }) {
-  return Math.max(
-    ...body.map((line) => sumWeights(concepts, getBestHits(concepts, [heading, line], 'value'))),
-  );
+function isRemedy({ intent }, { topic }) {
+  return intent === 'symptom' && topic === 'troubleshooting';
 }
 
-/** The concept weight in the heading, times the share of the heading that the question accounts for. */
-function scoreHeadingFit(concepts, { heading }) {
-  if (heading.hits.length === 0) return 0;
-  const matchedCount = new Set(heading.hits.flatMap((hit) => [hit.position, hit.position + hit.length - 1]))
-    .size;
-  return (
-    Math.min(1, matchedCount / heading.termCount) *
-    sumWeights(concepts, getBestHits(concepts, [heading], 'value'))
-  );
+/** "It won't fill" is nearer to "Does not fill" than to "Fills slowly". */
+function hasSamePolarity({ concepts }, { match: { heading } }) {
+  const isNegated = concepts.some((concept) => concept.term === NEGATION_TERM);
+  return heading.hits.length > 0 && isNegated === heading.text.split(' ').includes(NEGATION_TERM);
 }
 
-/** The weight of the question's adjacent concepts that are also adjacent in the chunk. */
-function scoreAdjacentPairs(concepts, { heading, body }) {
-  const values = concepts.map(() => 0);
-  for (const { hits } of [heading, ...body]) {
-    for (const first of hits) {
-      for (const second of hits) {
-        if (second.conceptIndex !== first.conceptIndex + 1 || second.position !== first.position + 1)
-          continue;
-        const weight = Math.min(
-          concepts[first.conceptIndex].weight * first.value,
-          concepts[second.conceptIndex].weight * second.value,
-        );
-        values[first.conceptIndex] = Math.max(values[first.conceptIndex], weight);
-      }
-    }
-  }
-  return values.reduce((sum, value) => sum + value, 0);
+// Each factor multiplies the relevance of a chunk that meets its condition.
+const PRIORS = [
+  [0.3, (query, chunk) => chunk.kind === 'navigation'],
+  [0.6, (query, chunk) => !query.languages.includes(chunk.language)],
+  [0.85, (query, chunk) => query.intent !== 'symptom' && chunk.topic === 'troubleshooting'],
+  [0.85, (query, chunk) => chunk.kind === 'tableRow' && chunk.topic === null],
+  [1.1, (query, chunk) => query.intent === 'procedure' && chunk.kind === 'steps'],
+  [1.1, (query, chunk) => isRemedy(query, chunk) && hasSamePolarity(query, chunk)],
+  [1.2, hasRequestedFigure],
+  [1.4, (query, chunk) => query.intent === 'quantity' && chunk.topic === 'specifications'],
+  [1.5, isRemedy],
+];
+
+function computePrior(query, chunk) {
+  return PRIORS.reduce((prior, [factor, applies]) => (applies(query, chunk) ? prior * factor : prior), 1);
 }
 
-function hasFigureNearHit({ concepts, intent }, chunk, { heading, body }) {
-  const isRequiredHit = (hit) => !concepts[hit.conceptIndex].isOptional;
-  const isAboutQuestion =
-    chunk.kind === 'tableRow' || (intent === 'duration' && heading.hits.some(isRequiredHit));
-  return chunk.bodyTerms
-    .split('\n')
-    .some(
-      (terms, index) =>
-        containsFigure(terms, intent) && (isAboutQuestion || body[index].hits.some(isRequiredHit)),
-    );
+/** Chunks of prose under one heading share a key; each table row has its own. */
+function getSectionKey({ id, manualId, sectionNumber, kind }) {
+  return kind === 'tableRow' ? id : `${manualId} ${sectionNumber}`;
 }
 
-/** How well the kind of chunk suits the kind of question. */
-function computePrior({ concepts, intent, languages }, chunk, match) {
-  let prior = languages.includes(chunk.language) ? 1 : P.OTHERLANG;
-  if (chunk.kind === 'navigation') prior *= P.NAV;
-  if (intent === 'procedure' && chunk.kind === 'steps') prior *= P.STEPS;
-  if (chunk.topic === 'troubleshooting') prior *= intent === 'symptom' ? P.TROUBLE : P.TROUBLE_OFF;
-  if (chunk.topic === 'specifications' && intent === 'quantity') prior *= P.SPEC;
-  if (chunk.topic === 'safety') prior *= P.SAFETY;
-  if (chunk.kind === 'tableRow' && chunk.topic === null) prior *= intent === 'procedure' ? P.ROW_PROC : P.ROW;
-  if (
-    intent === 'symptom' &&
-    match.heading.hits.length > 0 &&
-    chunk.topic === 'troubleshooting' &&
-    concepts.some((c) => c.term === 'not') === chunk.headingTerms.split(' ').includes('not')
-  )
-    prior *= P.POLARITY;
-  if (hasFigureNearHit({ concepts, intent }, chunk, match)) prior *= P.NUMBER;
-  return prior;
-}
+/** Returns the best chunk of each section on each page, best first, with its `match` and `score`. */
+export function rankChunks(query, candidates) {
+  const chunks = matchChunks(query.concepts, candidates);
+  const sectionLines = new Map(chunks.map((chunk) => [getSectionKey(chunk), []]));
+  for (const chunk of chunks) sectionLines.get(getSectionKey(chunk)).push(...listLines(chunk.match));
 
-const getSectionKey = (chunk) =>
-  `${chunk.manualId} ${chunk.sectionNumber} ${chunk.kind === 'tableRow' ? chunk.id : ''}`;
-
-/** Returns the chunks best first, each with its `score`, and `lines`: the matches in its heading, context and body. */
-export function rankChunks(query, chunks) {
-  const { concepts } = query;
-  const matchLine = createLineMatcher(concepts);
-  const matchLines = (terms) => terms.split('\n').map(matchLine);
-  const matches = chunks.map((chunk) => ({
-    heading: matchLine(chunk.headingTerms),
-    context: matchLines(chunk.contextTerms),
-    body: matchLines(chunk.bodyTerms),
-  }));
-  const sectionLines = new Map();
-  chunks.forEach((chunk, index) => {
-    const { heading, context, body } = matches[index];
-    sectionLines.set(getSectionKey(chunk), [
-      ...(sectionLines.get(getSectionKey(chunk)) ?? [heading, ...context]),
-      ...body,
-    ]);
-  });
-
-  return chunks
-    .map((chunk, index) => {
-      const match = matches[index];
-      const relevance =
-        scoreFields(concepts, match) +
-        P.SENTENCE * scoreBestSentence(concepts, match) +
-        P.HEADFIT * scoreHeadingFit(concepts, match) +
-        P.LINEFIT * Math.max(...match.body.map((heading) => scoreHeadingFit(concepts, { heading }))) +
-        P.PAIR * scoreAdjacentPairs(concepts, match) +
-        P.SECTION *
-          sumWeights(concepts, getBestHits(concepts, sectionLines.get(getSectionKey(chunk)), 'value'));
-      const lines = [match.heading, ...match.context, ...match.body];
-      return { ...chunk, match, lines, score: relevance * computePrior(query, chunk, match) };
+  const rankedChunks = chunks
+    .map((chunk) => {
+      const relevance = computeRelevance(query.concepts, chunk.match, sectionLines.get(getSectionKey(chunk)));
+      return { ...chunk, score: relevance * computePrior(query, chunk) };
     })
     .sort((first, second) => second.score - first.score || first.id - second.id);
+  const keys = rankedChunks.map((chunk) => `${getSectionKey(chunk)} ${chunk.pageNumber}`);
+  return rankedChunks.filter((_, rank) => keys.indexOf(keys[rank]) === rank);
 }

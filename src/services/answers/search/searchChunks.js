@@ -1,25 +1,32 @@
 import { selectChunkTerms } from '../../../database/chunks.js';
 import { splitWords } from '../../indexing/terms/splitWords.js';
 import { createConcepts } from './concepts.js';
+import { lookUpConcepts } from './lookUpConcepts.js';
 import { narrowScope } from './productScope.js';
 import { detectIntent } from './questionIntent.js';
 import { detectQuestionLanguages } from './questionLanguage.js';
 import { rankChunks, selectCandidateIds } from './rankChunks.js';
 import { weighConcepts } from './weighConcepts.js';
 
-/** Returns the manuals that the question is about, its possible languages among theirs, and its name terms. */
+/** Returns the manual indexes that the question is about, its possible languages among theirs, and its name terms. */
 export function resolveScope(indexes, text) {
-  const languages = detectQuestionLanguages(splitWords(text), [
-    ...new Set(indexes.flatMap((index) => index.languages)),
-  ]);
+  const manualLanguages = [...new Set(indexes.flatMap((index) => index.languages))];
+  const languages = detectQuestionLanguages(splitWords(text), manualLanguages);
   return { languages, ...narrowScope(indexes, text, languages[0]) };
 }
 
-/** Returns the analyzed query, and the candidate chunks best first. */
+/** Returns the analyzed query, and the chunks that match it, best first and without their blocks. */
 export async function searchChunks(database, text, scope) {
   const intent = detectIntent(text);
-  const concepts = await weighConcepts(database, { ...scope, intent, concepts: createConcepts(text, scope) });
+  const chunkCount = scope.indexes.reduce((sum, index) => sum + index.chunkCount, 0);
+  const foundConcepts = await lookUpConcepts(database, createConcepts(text, scope), scope);
+  const concepts = weighConcepts(foundConcepts, { chunkCount, intent });
   const query = { concepts, intent, languages: scope.languages };
-  const candidates = await selectChunkTerms(database, selectCandidateIds(concepts));
+
+  const productIds = new Map(scope.indexes.map((index) => [index.manualId, index.productId]));
+  const candidates = (await selectChunkTerms(database, selectCandidateIds(concepts)))
+    // A manual that was deleted since `scope` was read may have left its chunk ids to another.
+    .filter((chunk) => productIds.has(chunk.manualId))
+    .map((chunk) => ({ ...chunk, productId: productIds.get(chunk.manualId) }));
   return { query, rankedChunks: rankChunks(query, candidates) };
 }

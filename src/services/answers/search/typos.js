@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 const MIN_CORRECTED_LENGTH = 4;
-const MIN_LENGTH_FOR_EXTRA_LETTER = 5;
+const MIN_LENGTH_FOR_ANY_LETTER = 5;
 const MIN_LENGTH_FOR_LIKELY_EDITS = 6;
 const MIN_LENGTH_FOR_ANY_EDITS = 8;
 const DOUBLED_LETTER_PATTERN = /(.)\1/g;
@@ -41,15 +41,17 @@ function computeTypoCost(word, candidate) {
   if (editCount > 2) return Infinity;
   if (collapseDoubles(word) === collapseDoubles(candidate) || isTransposition(word, candidate)) return 1;
   if (editCount === 1) {
-    if (word.length < candidate.length) return 2;
-    if (word.length > candidate.length) return word.length >= MIN_LENGTH_FOR_EXTRA_LETTER ? 2 : Infinity;
+    if (word.length < candidate.length) {
+      const isLikely = removeVowels(word) === removeVowels(candidate) || candidate.startsWith(word);
+      return isLikely || word.length >= MIN_LENGTH_FOR_ANY_LETTER ? 2 : Infinity;
+    }
+    if (word.length > candidate.length) return word.length >= MIN_LENGTH_FOR_ANY_LETTER ? 2 : Infinity;
     if (word.length >= MIN_LENGTH_FOR_LIKELY_EDITS && isLikelySubstitution(word, candidate)) return 2;
     return word.length >= MIN_LENGTH_FOR_ANY_EDITS ? 3 : Infinity;
   }
   if (word.length < MIN_LENGTH_FOR_LIKELY_EDITS) return Infinity;
   const hasOmissions = isSubsequence(word, candidate) && word.at(-1) === candidate.at(-1);
-  const hasOtherVowels =
-    word.length > MIN_LENGTH_FOR_LIKELY_EDITS && removeVowels(word) === removeVowels(candidate);
+  const hasOtherVowels = candidate.length >= word.length && removeVowels(word) === removeVowels(candidate);
   if (hasOmissions || hasOtherVowels) return 4;
   return word.length > MIN_LENGTH_FOR_ANY_EDITS ? 5 : Infinity;
 }

@@ -1,4 +1,4 @@
-import snowball from 'snowball-stemmers';
+import { newStemmer } from 'snowball-stemmers';
 
 const ALGORITHM_NAMES = new Map([
   ['en', 'english'],
@@ -8,6 +8,7 @@ const ALGORITHM_NAMES = new Map([
   ['it', 'italian'],
   ['nl', 'dutch'],
   ['pt', 'portuguese'],
+  ['ar', 'arabic'],
 ]);
 const MIN_STEMMED_LENGTH = 3;
 
@@ -32,7 +33,7 @@ const GERMAN_VERB_ENDING_PATTERN = /^(.{3,}?)(?:e?t)+$/;
 const stemmers = new Map();
 
 function runSnowball(word, language) {
-  if (!stemmers.has(language)) stemmers.set(language, snowball.newStemmer(ALGORITHM_NAMES.get(language)));
+  if (!stemmers.has(language)) stemmers.set(language, newStemmer(ALGORITHM_NAMES.get(language)));
   return stemmers.get(language).stem(word);
 }
 

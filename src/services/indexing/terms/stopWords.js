@@ -8,7 +8,7 @@ const STOP_WORD_TEXTS = {
     might mine must my myself of onto or our please re s shall she should so some such than that the their them
     thats then there theres these they this those to us ve very was we were what whats when where whether which while who
     whom whose why will with would you your yours yourself`,
-  de: `aber als also am an auch auf bei beim bin bis bitte da dabei damit dann darf das dass dem den denn der des die
+  de: `aber als also am an auch auf bei beim bin bis bitte da dabei dafür damit dann daran darauf darin davon dazu darf das dass dem den denn der des die
     dies diese diesem diesen dieser dieses doch du durch dürfen eine einem einen einer eines er es etwas für hab
     habe haben hat ich ihm ihn ihnen ihr ihre ihrem ihren ihrer ihres im in ins ist ja kann können könnte man mein
     meine meinem meinen meiner meines mich mir mit muss müssen ob oder sehr sein seine sich sie sind so soll sollen

@@ -1,5 +1,17 @@
+import { formatAnswerText } from '../formatAnswerText.js';
 import { selectRowExcerpt } from './rowPassage.js';
 import { selectTextExcerpt } from './textPassage.js';
+
+// In characters. A numbered list is quoted whole up to maxStepsLength.
+const MAIN_LIMITS = { maxLength: 600, maxProcedureLength: 800, maxStepsLength: 1200 };
+const RUNNER_UP_LIMITS = { maxLength: 300, maxProcedureLength: 300, maxStepsLength: 300 };
+const MAX_COMBINED_LENGTH = 1100;
+const NEIGHBOUR_OFFSETS = [-4, -3, -2, -1, 1, 2, 3, 4];
+
+/** Returns the ids of the chunks into which a chunk's passage may continue. */
+export function listNeighbourIds(chunk) {
+  return NEIGHBOUR_OFFSETS.map((offset) => chunk.id + offset);
+}
 
 export function mergeBoxes(boxes) {
   const x = Math.min(...boxes.map((box) => box.x));
@@ -33,8 +45,7 @@ function createCitations(manualId, sources) {
   }));
 }
 
-/** Returns the passage that quotes a ranked chunk. chunksById holds its neighbours, where it may continue. */
-export function createPassage(query, chunk, chunksById, limits) {
+function createPassage(query, chunk, chunksById, limits) {
   const sectionChunks = collectSection(chunk, chunksById);
   const { heading, blocks, sources } =
     chunk.kind === 'tableRow'
@@ -50,4 +61,16 @@ export function createPassage(query, chunk, chunksById, limits) {
     blocks,
     citations: createCitations(manualId, sources),
   };
+}
+
+/**
+ * Returns the passages that quote the best chunk and, if the answer stays short, the runner-up.
+ * chunksById holds their neighbours.
+ */
+export function createPassages(query, answerChunks, chunksById) {
+  const passages = answerChunks.map((chunk, rank) => createPassage(query, chunk, chunksById, rank === 0 ? MAIN_LIMITS : RUNNER_UP_LIMITS));
+  const [mainText, runnerUpText] = passages.map((passage) => formatAnswerText({ passages: [passage] }));
+  if (runnerUpText === undefined) return passages;
+  const isRepeated = passages[1].blocks.every((block) => mainText.includes(block.text));
+  return isRepeated || mainText.length + runnerUpText.length > MAX_COMBINED_LENGTH ? passages.slice(0, 1) : passages;
 }
