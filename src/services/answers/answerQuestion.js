@@ -11,11 +11,18 @@ const RETRIEVED_CHUNK_COUNT = 5;
 const MIN_RUNNER_UP_SCORE_RATIO = 0.75;
 
 function createAnswer(passages, retrievedChunks) {
-  return { kind: passages.length > 0 ? 'passage' : 'notFound', passages, suggestedCodes: [], retrievedChunks };
+  return {
+    kind: passages.length > 0 ? 'passage' : 'notFound',
+    passages,
+    suggestedCodes: [],
+    retrievedChunks,
+  };
 }
 
 function describeChunk({ productId, manualId, pageNumber, heading, language, blocks }) {
-  const text = blocks.map((block) => (block.marker ? `${block.marker} ${block.text}` : block.text)).join('\n');
+  const text = blocks
+    .map((block) => (block.marker ? `${block.marker} ${block.text}` : block.text))
+    .join('\n');
   const box = mergeBoxes(blocks.map((block) => block.box));
   return { productId, manualId, pageNumber, heading, text, box, language };
 }
@@ -51,9 +58,13 @@ async function answerFromChunks(transaction, text, scope) {
 export async function answerQuestion(context, { text, productId = null }) {
   const length = [...text].length;
   if (length > MAX_QUESTION_LENGTH) {
-    throw new AppError('QUESTION_TOO_LONG', `text length ${length} exceeds MAX_QUESTION_LENGTH ${MAX_QUESTION_LENGTH}`, {
-      details: { maxLength: MAX_QUESTION_LENGTH },
-    });
+    throw new AppError(
+      'QUESTION_TOO_LONG',
+      `text length ${length} exceeds MAX_QUESTION_LENGTH ${MAX_QUESTION_LENGTH}`,
+      {
+        details: { maxLength: MAX_QUESTION_LENGTH },
+      },
+    );
   }
   const indexes = await selectReadyManualIndexes(context.database, productId);
   if (indexes.length === 0) return createAnswer([], []);
@@ -62,5 +73,7 @@ export async function answerQuestion(context, { text, productId = null }) {
   const productIds = isWholeLibrary ? null : [...new Set(scope.indexes.map((index) => index.productId))];
   const codeAnswer = await answerErrorCodeQuestion(context, { text, productIds });
   // The transaction keeps indexing and deletion from changing the chunks between the search's queries.
-  return codeAnswer ?? context.database.runTransaction((transaction) => answerFromChunks(transaction, text, scope));
+  return (
+    codeAnswer ?? context.database.runTransaction((transaction) => answerFromChunks(transaction, text, scope))
+  );
 }

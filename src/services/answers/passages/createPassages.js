@@ -68,9 +68,13 @@ function createPassage(query, chunk, chunksById, limits) {
  * chunksById holds their neighbours.
  */
 export function createPassages(query, answerChunks, chunksById) {
-  const passages = answerChunks.map((chunk, rank) => createPassage(query, chunk, chunksById, rank === 0 ? MAIN_LIMITS : RUNNER_UP_LIMITS));
+  const passages = answerChunks.map((chunk, rank) =>
+    createPassage(query, chunk, chunksById, rank === 0 ? MAIN_LIMITS : RUNNER_UP_LIMITS),
+  );
   const [mainText, runnerUpText] = passages.map((passage) => formatAnswerText({ passages: [passage] }));
   if (runnerUpText === undefined) return passages;
   const isRepeated = passages[1].blocks.every((block) => mainText.includes(block.text));
-  return isRepeated || mainText.length + runnerUpText.length > MAX_COMBINED_LENGTH ? passages.slice(0, 1) : passages;
+  return isRepeated || mainText.length + runnerUpText.length > MAX_COMBINED_LENGTH
+    ? passages.slice(0, 1)
+    : passages;
 }

@@ -49,7 +49,8 @@ function growRange(sentences, [start, end], maxLength) {
   const fits = (from, to) =>
     from >= 0 && to <= sentences.length && measureLength(sentences, from, to) <= maxLength;
   let [from, to] = [start, end];
-  while (fits(from - 1, to) && measureLength(sentences, from - 1, start) <= LEADING_CONTEXT_RATIO * maxLength) from -= 1;
+  while (fits(from - 1, to) && measureLength(sentences, from - 1, start) <= LEADING_CONTEXT_RATIO * maxLength)
+    from -= 1;
   while (fits(from, to + 1)) to += 1;
   while (fits(from - 1, to)) from -= 1;
   while (to > end && sentences[to - 1].block.isSubheading) to -= 1;

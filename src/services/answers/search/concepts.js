@@ -33,7 +33,8 @@ export function addSynonyms(concepts, phrase, language, strength = STRENGTHS.lit
 /** Looks up the longest phrases first, so that "power cut" does not take the synonyms of "power". */
 function addClauseSynonyms(concepts, language) {
   const terms = concepts.map((concept) => getTerm(concept.word, language));
-  const addRange = (start, end) => addSynonyms(concepts.slice(start, end), terms.slice(start, end).join(' '), language);
+  const addRange = (start, end) =>
+    addSynonyms(concepts.slice(start, end), terms.slice(start, end).join(' '), language);
   let start = 0;
   while (start < concepts.length) {
     let end = Math.min(start + MAX_PHRASE_LENGTH, concepts.length);
@@ -76,11 +77,15 @@ export function createConcepts(text, scope) {
   const [mainLanguage] = scope.languages;
   const concepts = splitClauses(text, mainLanguage).flatMap((words, clauseIndex) => {
     const clauseConcepts = words.flatMap((word, index) =>
-      isStopWord(word, mainLanguage) ? [] : { ...createConcept(word, scope), clauseIndex, previousWord: words[index - 1] },
+      isStopWord(word, mainLanguage)
+        ? []
+        : { ...createConcept(word, scope), clauseIndex, previousWord: words[index - 1] },
     );
     for (const language of scope.languages) addClauseSynonyms(clauseConcepts, language);
     addJoinedWords(clauseConcepts, mainLanguage);
     return clauseConcepts;
   });
-  return concepts.filter((concept, index) => concepts.findIndex(({ term }) => term === concept.term) === index);
+  return concepts.filter(
+    (concept, index) => concepts.findIndex(({ term }) => term === concept.term) === index,
+  );
 }

@@ -50,8 +50,10 @@ function computeCredits(concepts, match) {
 /** Tells whether concept `index` ends a term such as "air filter" whose words the chunk has only far apart. */
 function isSeparatedTerm(concepts, index, match) {
   const [first, second] = [concepts[index - 1], concepts[index]];
-  if (first?.role !== 'subject' || second.role !== 'subject' || first.word !== second.previousWord) return false;
-  if (match.heading.hits.some(({ conceptIndex }) => conceptIndex === index - 1 || conceptIndex === index)) return false;
+  if (first?.role !== 'subject' || second.role !== 'subject' || first.word !== second.previousWord)
+    return false;
+  if (match.heading.hits.some(({ conceptIndex }) => conceptIndex === index - 1 || conceptIndex === index))
+    return false;
   const isPair = (firstHit, secondHit) =>
     firstHit.conceptIndex === index - 1 &&
     secondHit.conceptIndex === index &&
@@ -62,7 +64,8 @@ function isSeparatedTerm(concepts, index, match) {
 function computeDemands({ concepts, intent }, credits) {
   const covered = concepts.filter((concept, index) => isRequired(concept) && credits[index] > 0);
   // Beside a recognized symptom, a word that neither the manuals nor the synonym maps know is incidental.
-  const isSymptomRecognized = intent === 'symptom' && covered.some((concept) => concept.role === 'subject' && concept.isInLexicon);
+  const isSymptomRecognized =
+    intent === 'symptom' && covered.some((concept) => concept.role === 'subject' && concept.isInLexicon);
   return concepts.map((concept) => {
     if (!isRequired(concept)) return 0;
     if (concept.role === 'generic') return intent === 'symptom' ? GENERIC_SYMPTOM_DEMAND : GENERIC_DEMAND;
@@ -80,7 +83,10 @@ export function computeCoverage(query, { match }) {
   );
   const demands = computeDemands(query, credits);
   const totalWeight = sumWeights(concepts, demands);
-  const coveredWeight = sumWeights(concepts, demands.map((demand, index) => demand * credits[index]));
+  const coveredWeight = sumWeights(
+    concepts,
+    demands.map((demand, index) => demand * credits[index]),
+  );
   return totalWeight > 0 ? coveredWeight / totalWeight : 0;
 }
 

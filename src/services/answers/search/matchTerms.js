@@ -39,7 +39,11 @@ export function matchChunks(concepts, chunks) {
   const matchLines = (text) => text.split('\n').map(matchLine);
   return chunks.map((chunk) => ({
     ...chunk,
-    match: { heading: matchLine(chunk.headingTerms), context: matchLines(chunk.contextTerms), body: matchLines(chunk.bodyTerms) },
+    match: {
+      heading: matchLine(chunk.headingTerms),
+      context: matchLines(chunk.contextTerms),
+      body: matchLines(chunk.bodyTerms),
+    },
   }));
 }
 

@@ -28,7 +28,9 @@ export function selectCandidateIds(concepts) {
 function hasRequestedFigure({ concepts, intent }, { kind, match }) {
   const isOnSubject = (line) => line.hits.some((hit) => isRequired(concepts[hit.conceptIndex]));
   const isWhollyOnSubject = kind === 'tableRow' || (intent === 'duration' && isOnSubject(match.heading));
-  return match.body.some((line) => containsFigure(line.text, intent) && (isWhollyOnSubject || isOnSubject(line)));
+  return match.body.some(
+    (line) => containsFigure(line.text, intent) && (isWhollyOnSubject || isOnSubject(line)),
+  );
 }
 
 function isRemedy({ intent }, { topic }) {
