@@ -1,5 +1,6 @@
 // Where cells nearly touch, pdf.js and OCR deliver two of them as one line. The rows around show where to split.
 import { getCenterY } from './geometry.js';
+import { LIST_ITEM_PATTERN } from './vocabulary.js';
 
 // Distances are in font sizes.
 const EDGE_TOLERANCE = 0.5;
@@ -57,7 +58,7 @@ function splitLine(line, innerCells, lines) {
       line.top - cell.top <= MAX_ROW_DISTANCE * line.size,
   );
   const start = edgeCell && isColumnEdge(edgeCell.left, line, lines) && findCellStart(line, edgeCell.left);
-  if (!start) return [line];
+  if (!start || LIST_ITEM_PATTERN.exec(line.text)?.[0].length >= start.index) return [line];
   const rightPart = { ...line, text: line.text.slice(start.index + start[0].length), left: edgeCell.left };
   return [
     { ...line, text: line.text.slice(0, start.index), right: edgeCell.left - SPLIT_GAP * line.size },

@@ -17,6 +17,7 @@ import {
   LONE_BULLET_PATTERN,
   LONE_STEP_NUMBER_PATTERN,
   SECTION_NUMBER_PATTERN,
+  WORD_PATTERN,
 } from './vocabulary.js';
 
 // Distances are in font sizes.
@@ -34,6 +35,8 @@ const MARKER_SEARCH_LINE_COUNT = 12;
 const BARE_NUMBER_PATTERN = /^\d{1,2}$/;
 const BARE_STEP_PATTERN = /^(\d{1,2}) (?=[A-ZÀ-Þ][a-zà-ÿ ’'])/;
 const MID_SENTENCE_PATTERN = /^(?:[a-zà-ÿ]{2}|[.,)”])/;
+const FIGURE_REFERENCE_PATTERN = /^\(\d+\) [a-zà-ÿ]/;
+const SECTION_LETTER_PATTERN = /^[A-H]\.$/;
 const ICON_PATTERN = /\s*[\ue000-\uf8ff]+\s*/g;
 
 /** A number with no dot is a step only in a sequence, and not below the header of a code column. */
@@ -57,7 +60,9 @@ function isBareStep(line, lines, pattern) {
 function readLoneMarker(line, lines) {
   if (line.text.length > MAX_MARKER_LENGTH) return null;
   if (LONE_BULLET_PATTERN.test(line.text)) return '•';
-  if (LONE_STEP_NUMBER_PATTERN.test(line.text) || SECTION_NUMBER_PATTERN.exec(line.text)?.[0] === line.text) {
+  const isSectionNumber =
+    SECTION_LETTER_PATTERN.test(line.text) || SECTION_NUMBER_PATTERN.exec(line.text)?.[0] === line.text;
+  if (isSectionNumber || LONE_STEP_NUMBER_PATTERN.test(line.text)) {
     return line.text;
   }
   return BARE_NUMBER_PATTERN.test(line.text) && isBareStep(line, lines, BARE_NUMBER_PATTERN)
@@ -73,7 +78,8 @@ function findMarkedLineIndex(lines, markerIndex) {
     const gap = (line.left - marker.right) / line.size;
     const isBeside =
       getCenterY(line) > marker.top - EDGE_TOLERANCE * line.size && line.top < getCenterY(marker);
-    if (isBeside && line.left > marker.left && gap <= MAX_MARKER_GAP && line.text.length > 2) return index;
+    if (isBeside && line.left > marker.left && gap <= MAX_MARKER_GAP && WORD_PATTERN.test(line.text))
+      return index;
   }
   return -1;
 }
@@ -139,7 +145,7 @@ function joinStretchedLines(lines) {
 }
 
 function separateMarker(line, lines) {
-  let match = LIST_ITEM_PATTERN.exec(line.text);
+  let match = FIGURE_REFERENCE_PATTERN.test(line.text) ? null : LIST_ITEM_PATTERN.exec(line.text);
   let marker = match && (match[1] ?? '•');
   if (
     !match &&

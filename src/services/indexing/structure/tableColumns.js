@@ -8,10 +8,11 @@ import {
   measureBounds,
   splitIntoGroups,
 } from './geometry.js';
-import { continuesSentence, groupIntoParagraphs } from './paragraphs.js';
+import { continuesSentence, groupIntoParagraphs, isLabelLine } from './paragraphs.js';
 import { CODE_HEADER_PATTERN, isColumnHeaderText, REMEDY_HEADER_PATTERN } from './vocabulary.js';
 
 const ALIGNMENT_TOLERANCE = 0.35;
+const MIN_LABEL_SHARE = 0.2;
 const MIN_CODE_SHARE = 0.5;
 const NUMBER_PATTERN = /^\d{1,5}$/;
 const MIN_PROSE_LINE_LENGTH = 28;
@@ -57,6 +58,7 @@ function describeColumn(lines, style, nextLines = []) {
     headerLines: lines.filter((line) => line.marker === null && isColumnHeaderText(line.text)),
     codeLines,
     hasCodes: codeLines.length > 0,
+    hasLabels: computeShare(lines, isLabelLine) >= MIN_LABEL_SHARE,
     isProse:
       computeQuantile(
         lines.map((line) => line.text.length),
@@ -163,7 +165,8 @@ function startsSecondTable(table, column) {
 }
 
 function extendsTable(table, column, style) {
-  if (startsSecondTable(table, column)) return false;
+  // Signal words in the margin line up with the text beside them, but make no table of it.
+  if (startsSecondTable(table, column) || (table.length === 1 && column.hasLabels)) return false;
   if (table.some((other) => findSharedHeader(other, column))) return true;
   if (areCodesAligned(table, column, style) || areRowsAligned(table[0], column, style)) return true;
   if (table.length === 1) return false;

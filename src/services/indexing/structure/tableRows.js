@@ -80,9 +80,8 @@ function endsHeader(level, above, below) {
 }
 
 function scoreCellBreak(above, below, style) {
-  if (measureExtraGap(above, below, style) <= MAX_WRAP_GAP && continuesSentence(above, below))
-    return SCORES.splitSentence;
-  return areSeparateValues(above, below) ? SCORES.newValue : 0;
+  const isWrap = measureExtraGap(above, below, style) <= MAX_WRAP_GAP && continuesSentence(above, below);
+  return isWrap ? SCORES.splitSentence : 0;
 }
 
 /**
@@ -114,24 +113,32 @@ function scoreDrawingOrder(levels, keyIndex, style) {
   return scores.map((_, index) => (rowStarts.includes(index) ? SCORES.drawnRowStart : SCORES.drawnAcross));
 }
 
-/** Returns, for each level, the score of starting a row there. */
-function scoreCuts(levels, keyIndex, style) {
-  const scores = scoreDrawingOrder(levels, keyIndex, style);
+/** Returns, for each level, what the text of the columns says about starting a row there. */
+function scoreTextBreaks(levels, keyIndex, style) {
+  const scores = levels.map(() => 0);
+  const valueScores = levels.map(() => 0);
   const lastEntries = [];
   levels.forEach((level, levelIndex) => {
     for (const { line, columnIndex } of level) {
       const last = lastEntries[columnIndex];
-      if (last && last.levelIndex < levelIndex) {
-        const scoreBreak = columnIndex === keyIndex ? scoreKeyBreak : scoreCellBreak;
-        const score =
-          scoreBreak(last.line, line, style) +
-          (endsHeader(levels[last.levelIndex], last.line, line) ? SCORES.headerEnd : 0);
-        for (let cut = last.levelIndex + 1; cut <= levelIndex; cut += 1) scores[cut] += score;
-      }
       lastEntries[columnIndex] = { line, levelIndex };
+      if (!last || last.levelIndex === levelIndex) continue;
+      const isKey = columnIndex === keyIndex;
+      const score = (isKey ? scoreKeyBreak : scoreCellBreak)(last.line, line, style);
+      const headerScore = endsHeader(levels[last.levelIndex], last.line, line) ? SCORES.headerEnd : 0;
+      const startsValue = !isKey && score === 0 && areSeparateValues(last.line, line);
+      for (let cut = last.levelIndex + 1; cut <= levelIndex; cut += 1) {
+        scores[cut] += score + headerScore;
+        // Counted once, or a table with many value columns would be cut inside its keys.
+        if (startsValue) valueScores[cut] = SCORES.newValue;
+      }
     }
   });
+  return scores.map((score, index) => score + valueScores[index]);
+}
 
+/** Wide gaps favour a cut. In a table whose rows are padded, a gap with no padding is inside a row. */
+function scoreGaps(levels, keyIndex, style) {
   const gaps = levels.map((level, index) =>
     index === 0 ? 0 : measureExtraGap(getLast(levels[index - 1]).line, level[0].line, style),
   );
@@ -139,12 +146,16 @@ function scoreCuts(levels, keyIndex, style) {
   const paddings = gaps.filter((gap) => gap > MIN_PADDING);
   const isPadded = paddings.length > 1 && paddings.length >= MIN_PADDED_SHARE * keyCount;
   const minPadding = isPadded ? Math.min(MIN_PADDING, computeQuantile(paddings, 0.5) / 2) : -Infinity;
-  return scores.map(
-    (score, index) =>
-      score +
-      SCORES.gap * Math.max(-MAX_COUNTED_GAP, Math.min(gaps[index], MAX_COUNTED_GAP)) +
-      (gaps[index] < minPadding ? SCORES.unpaddedCut : 0),
-  );
+  return gaps.map((gap) => {
+    const countedGap = Math.max(-MAX_COUNTED_GAP, Math.min(gap, MAX_COUNTED_GAP));
+    return SCORES.gap * countedGap + (gap < minPadding ? SCORES.unpaddedCut : 0);
+  });
+}
+
+function scoreCuts(levels, keyIndex, style) {
+  return [scoreDrawingOrder, scoreTextBreaks, scoreGaps]
+    .map((scoreLevels) => scoreLevels(levels, keyIndex, style))
+    .reduce((sums, scores) => sums.map((sum, index) => sum + scores[index]));
 }
 
 const measureTopOffset = (cell, row) => cell.top - row.top;

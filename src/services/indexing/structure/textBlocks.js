@@ -57,7 +57,7 @@ function isHeading(paragraph, next, style) {
   if (text.length > MAX_HEADING_LENGTH || lines.length > MAX_HEADING_LINE_COUNT) return false;
   if (!WORD_PATTERN.test(text) && !isCodeLine(text)) return false;
   if (isLabelLine(lines[0]) || WARNING_LABEL_PATTERN.test(text) || HAZARD_PATTERN.test(text)) return false;
-  if (size < MIN_HEADING_SIZE_RATIO * style.bodySize) return false;
+  if (size < MIN_HEADING_SIZE_RATIO * style.bodySize && !SECTION_NUMBER_PATTERN.test(text)) return false;
   const isLarge = size >= MIN_LARGE_SIZE_RATIO * style.bodySize && next?.lines[0].size !== size;
   if (CLOSED_SENTENCE_PATTERN.test(text)) {
     // Troubleshooting lists state each problem as an emphasized sentence above its remedies.

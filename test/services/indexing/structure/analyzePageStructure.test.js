@@ -246,6 +246,22 @@ describe('tables', () => {
     expect(readCells(createLayout(placeTable(rows, { widths: [150, 100], padding: 0 })))).toEqual(rows);
   });
 
+  test('keeps a label with its unit beside several columns of values', () => {
+    const rows = [
+      ['Duration\n(h:min)', '0:30', '3:25', '1:10'],
+      ['Water\n(litres)', '11', '9', '14'],
+      ['Energy\n(kWh)', '0.7', '0.9', '1.2'],
+    ];
+    const layout = createLayout(
+      placeTable(rows, { widths: [100, 80, 80, 80], align: 'center', padding: 10 }),
+    );
+    expect(readCells(layout).map(([label]) => label)).toEqual([
+      'Duration (h:min)',
+      'Water (litres)',
+      'Energy (kWh)',
+    ]);
+  });
+
   test('keeps a table apart from the column of text beside it', () => {
     const table = placeTable([HEADERS, ...ROWS], { x: 20, widths: [100, 100, 110] });
     expect(readCells(createLayout(table, placeParagraph(STORAGE_TEXT, 350, 130, 220)))).toEqual([
