@@ -1,16 +1,14 @@
 import { createMessageTranslator } from '../../scripts/adapters/translateMessage.js';
-import { updateProductRow } from '../../src/database/products.js';
 import { createExtraDocument } from '../../src/services/extras/extraDocuments.js';
 import { purchaseExtra } from '../../src/services/extras/purchases.js';
-import { storeImage } from '../../src/services/manuals/images.js';
-import { listProducts } from '../../src/services/products/products.js';
+import { setProductPhoto } from '../../src/services/products/productPhoto.js';
+import { getProduct, listProducts } from '../../src/services/products/products.js';
 import { createPickedImage } from './testManuals.js';
 
 /** Gives the product a photo, and returns its library-relative path. */
 export async function addProductPhoto(context, productId, image = createPickedImage('photo')) {
-  const photoPath = await storeImage(context, image.uri);
-  await updateProductRow(context.database, productId, { photoPath });
-  return photoPath;
+  await setProductPhoto(context, productId, image.uri);
+  return (await getProduct(context, productId)).photoPath;
 }
 
 /** Returns options for createExtraDocument: every product on A4, with dates left as YYYY-MM-DD. */

@@ -7,6 +7,7 @@ scene('settings', async ({ page, t, capture }) => {
 
   await openPreview(page, { scenario: 'sample' });
   await page.getByRole('tab', { name: t('tabs.Settings') }).click();
+  await page.getByText(t('settings:storage.kinds.search.shortTitle')).waitFor();
   await capture('settings');
   await scrollToText('settings:deleteAll.action');
   await capture('settings-end');

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { playSuccessHaptic } from '../../components/common/feedback.js';
+import { IconButton } from '../../components/common/IconButton.js';
 import { Screen } from '../../components/common/Screen.js';
 import { StackHeader } from '../../components/common/ScreenHeader.js';
 import { QueryFallback, StateView } from '../../components/common/StateView.js';
@@ -47,10 +48,9 @@ function DocumentForm({ extraId, products }) {
       title={t(`${extraId}.title`)}
       subtitle={t('chosenCount', { chosen: chosenIds.size, total: products.length })}
     >
-      <Button
+      <IconButton
         label={t(isAllChosen ? 'chooseNone' : 'chooseAll')}
-        variant="text"
-        isCompact
+        icon={isAllChosen ? 'checkbox-multiple-blank-circle-outline' : 'check-all'}
         onPress={() => setChosenIds(new Set(isAllChosen ? [] : productIds))}
       />
     </StackHeader>

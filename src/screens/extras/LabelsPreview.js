@@ -5,7 +5,7 @@ import { Icon } from '../../components/common/Icon.js';
 import { usePalette } from '../../context/PaletteContext.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { buildLabels } from '../../services/extras/applianceLabels.js';
-import { groupByRoom } from '../../services/extras/productSelection.js';
+import { groupProductsByRoom } from '../../services/products/productSearch.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 import { BlankLine, PreviewText } from './PreviewParts.js';
 
@@ -46,7 +46,7 @@ function MiniatureLabel({ label }) {
 }
 
 export function LabelsPreview({ products }) {
-  const visibleIds = groupByRoom(products)
+  const visibleIds = groupProductsByRoom(products)
     .flatMap((room) => room.products.map((product) => product.id))
     .slice(0, LABEL_INDEX_ROWS.flat().length);
   const { data: labels } = useServiceQuery(buildLabels, [visibleIds], {

@@ -11,6 +11,7 @@ export function PreviewText({ size, isStrong, ...props }) {
     <StyledText
       variant={isStrong ? 'label' : 'caption'}
       color={isStrong ? 'textPrimary' : 'textSecondary'}
+      aria-hidden
       allowFontScaling={false}
       numberOfLines={1}
       style={[styles.text, { fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO }]}

@@ -7,7 +7,8 @@ import { Icon } from '../../components/common/Icon.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { StyledText } from '../../components/common/StyledText.js';
 import { Touchable } from '../../components/common/Touchable.js';
-import { formatModelName, groupByRoom } from '../../services/extras/productSelection.js';
+import { formatModelName } from '../../services/extras/productSelection.js';
+import { groupProductsByRoom } from '../../services/products/productSearch.js';
 import { SIZES, SPACING } from '../../styles/tokens.js';
 
 const CHECK_MARK_SIZE = 26;
@@ -58,7 +59,7 @@ function ProductCheckbox({ product, isFirst, isLast, checked, onPress }) {
 }
 
 function createListItems(allProducts) {
-  return groupByRoom(allProducts).flatMap(({ room, products }) => [
+  return groupProductsByRoom(allProducts).flatMap(({ room, products }) => [
     { key: `room:${room ?? ''}`, room, productIds: products.map((product) => product.id) },
     ...products.map((product, index) => ({
       key: product.id,

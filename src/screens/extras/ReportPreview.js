@@ -7,7 +7,8 @@ import { usePalette } from '../../context/PaletteContext.js';
 import { useToday } from '../../context/ServiceContext.js';
 import { formatDate, joinDetails } from '../../locales/formatters.js';
 import { computeReportTotals } from '../../services/extras/homeReport.js';
-import { formatModelName, groupByRoom } from '../../services/extras/productSelection.js';
+import { formatModelName } from '../../services/extras/productSelection.js';
+import { groupProductsByRoom } from '../../services/products/productSearch.js';
 import { computeWarrantyStatus } from '../../services/reminders/schedule.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 import { BlankLine, PreviewText } from './PreviewParts.js';
@@ -53,7 +54,7 @@ export function ReportPreview({ products }) {
   const { t } = useTranslation('extras');
   const palette = usePalette();
   const today = useToday();
-  const orderedProducts = groupByRoom(products).flatMap((room) => room.products);
+  const orderedProducts = groupProductsByRoom(products).flatMap((room) => room.products);
   const boxStyle = [styles.box, { borderColor: palette.outline }];
   return (
     <>

@@ -19,6 +19,9 @@ import { RowCardList } from './RowCardList.js';
 
 const APP_ICON_SIZE = 88;
 
+// The left-to-right mark keeps a scope's "@" before the name in a right-to-left layout.
+const formatPackageName = (name) => `\u200E${name}`;
+
 function AboutHeader() {
   const { t } = useTranslation('settings');
   return (
@@ -67,11 +70,19 @@ export function AboutScreen() {
         items={licences.packages}
         getKey={(entry) => entry.name}
         renderRow={(entry) => (
-          <ListRow title={entry.name} subtitle={entry.licence} onPress={() => showLicence(entry)} />
+          <ListRow
+            title={formatPackageName(entry.name)}
+            subtitle={entry.licence}
+            onPress={() => showLicence(entry)}
+          />
         )}
         header={<AboutHeader />}
       />
-      <Sheet isVisible={isSheetVisible} title={selectedEntry.name} onClose={() => setIsSheetVisible(false)}>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={formatPackageName(selectedEntry.name)}
+        onClose={() => setIsSheetVisible(false)}
+      >
         <LicenceText {...selectedEntry} />
       </Sheet>
     </Screen>

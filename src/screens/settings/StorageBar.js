@@ -9,7 +9,7 @@ export const STORAGE_KIND_COLORS = {
   manuals: 'accentFill',
   photos: 'accentPink',
   search: 'accentSoft',
-  previews: 'textSecondary',
+  previews: 'statusWarning',
 };
 const BAR_HEIGHT = 8;
 
