@@ -6,6 +6,7 @@ const MAX_CHUNK_LENGTH = 800;
 const MAX_PARENT_HEADING_COUNT = 2;
 // Text this many pages after the last heading more likely follows an unrecognized one.
 const MAX_HEADING_PAGE_DISTANCE = 2;
+const MAX_SYMPTOM_LENGTH = 120;
 const STEP_MARKER_PATTERN = /\d/;
 const HAZARD_TITLE_PATTERN = /^(risk|danger) of |\bhazard\b|^risques? d|gefahr\b/i;
 // Figure labels and page numbers have neither a word nor a number with a unit.
@@ -64,6 +65,18 @@ function fillFirstCell(row, previousRun) {
   };
 }
 
+/** In a troubleshooting section that is not a table, a short paragraph before a list names a symptom. */
+function isSymptomTitle(block, nextBlock, headings) {
+  return (
+    block.type === 'paragraph' &&
+    !block.isWarning &&
+    block.text.length <= MAX_SYMPTOM_LENGTH &&
+    !block.text.endsWith(':') &&
+    nextBlock?.type === 'listItem' &&
+    detectTopic(headings.map((heading) => heading.text)) === 'troubleshooting'
+  );
+}
+
 /** Returns runs of blocks that share a page and headings. Each table row is a run of its own. */
 function splitRuns(pages) {
   const runs = [];
@@ -71,7 +84,11 @@ function splitRuns(pages) {
   let sectionNumber = 0;
   for (const page of pages) {
     let run = null;
-    for (const block of listContentBlocks(page)) {
+    const blocks = listContentBlocks(page);
+    for (const [index, pageBlock] of blocks.entries()) {
+      const block = isSymptomTitle(pageBlock, blocks[index + 1], headings)
+        ? { ...pageBlock, type: 'heading', level: Infinity }
+        : pageBlock;
       if (block.type === 'heading') {
         // A heading with no text of its own is a parent, whatever its size.
         const emptyHeading = runs.at(-1)?.sectionNumber === sectionNumber ? null : headings.at(-1);

@@ -95,7 +95,7 @@ export const ENGLISH_SYNONYMS = `
   walk, jump, dance, wander > vibration, move
   level, even, horizontal, straight > feet, align
   feet, foot, leg > level
-  smell, odour, odor, stink, stinky, smelly, stench, whiff, reek > musty, fumes
+  smell, odour, odor, stink, stinky, smelly, stench, whiff, reek, pong, musty > fumes
   smoke, fumes > burning, smell
   spark, arc, arcing
   leak, leakage, drip, seep, dribble > escape, overflow, spill
@@ -333,4 +333,23 @@ export const ENGLISH_SYNONYMS = `
   record, recording, tape
   notification, notify, alert, reminder
   diagnose, diagnosis, diagnostics, self test > troubleshooting, test
+  shirt, trousers, jeans, dress, towel, sheet, underwear > laundry, clothes, items
+  bowl, saucer, tumbler, wine glass > dishes, glasses
+  chicken, turkey, duck > poultry, meat
+  beef, pork, lamb, steak, joint, mince > meat
+  lettuce, salad, greens, herbs > vegetables
+  soda, fizzy drink, beer, wine, juice > drink, bottle, beverage
+  cake, sponge, biscuit, cookie, pastry > baking
+  grey, gray, dingy, dull > washing result, discolour
+  splutter, spit, sputter, spurt, squirt > splash, spray
+  mend, repair, call out > service, engineer
+  going away, leave for, trip away > holiday, vacation, long period
+  halfway, midway, mid cycle, part way > during, interrupt
+  boiling, roasting, scalding, red hot > hot
+  icicle, snow, iced over, block of ice, frozen solid > frost, ice, freeze, too cold
+  running constantly, runs all the time, never stops, nonstop, non stop > continuously, compressor
+  left open, ajar > open, door alarm
+  dissolve, undissolved, clump > residue, detergent
+  chime, ping, ding, tune > sound, beep, signal
+  bubbling, popping, ticking, whirring, whistling, rumbling, droning, screeching > noise, sound
 `;

@@ -148,4 +148,10 @@ export const FRENCH_SYNONYMS = `
   couverts, couteau, fourchette
   liquide de rinçage, produit de rinçage
   pastille, tablette, capsule, dosette
+  fringue, chemise, pantalon, pull, serviette, drap > linge, vêtement
+  poulet, dinde > volaille, viande
+  brouiller, parasite, interférence
+  croûte, incrustation > dépôt, tartre
+  pas assez, insuffisant, faible, manque > bas
+  partir en vacances, partir longtemps > absence, longue période
 `;

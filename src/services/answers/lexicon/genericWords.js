@@ -4,7 +4,7 @@ import { extractTerms } from '../../indexing/terms/extractTerms.js';
 // and one that words them differently may.
 const GENERIC_TEXTS = {
   en: `activate add adjust button cancel change check choose clean connect deactivate disable empty enable fill
-    increase insert install mode off open operate program programme reduce refill remove replace rid run see select
+    increase insert install mode off open operate press push program programme reduce refill remove replace rid run see select
     set setting start stop switch turn view big deep hard heavy high large maximum max minimum tall wide`,
   de: `aktivieren ändern anschließen ausschalten deaktivieren einschalten einsetzen einstellen entfernen füllen
     funktion modus öffnen programm prüfen reinigen starten stellen taste verbinden wählen wechseln

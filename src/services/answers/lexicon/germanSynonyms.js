@@ -143,4 +143,8 @@ export const GERMAN_SYNONYMS = `
   brand, feuer, brennen, flammen > rauch
   seriennummer, typenschild, modellnummer
   ersatzteil, zubehör
+  hemd, hose, pullover, handtuch > wäsche, textilien
+  hähnchen, huhn, pute > geflügel, fleisch
+  empfang, bildstörung, flimmern, rauschen > störung
+  spielen, herumspielen > kindersicherung
 `;

@@ -3,17 +3,19 @@ import { getBestHits, listLines, sumWeights } from './matchTerms.js';
 import { STRENGTHS } from './strengths.js';
 
 // The share of the question's weight that a chunk must cover. A troubleshooting entry needs least,
-// because people describe a symptom in many words of their own.
-const MIN_COVERAGE = 0.6;
-const MIN_SYMPTOM_COVERAGE = 0.5;
-const MIN_REMEDY_COVERAGE = 0.35;
-// Added where the heading does not name the subject: a passing mention is rarely an answer, least of all to "how".
-const UNTITLED_MARGIN = 0.1;
-const UNTITLED_PROCEDURE_MARGIN = 0.2;
+// because people describe a symptom in many words of their own. A chunk whose heading does not name the subject
+// needs more: a passing mention is rarely an answer, least of all to "how".
+const MIN_COVERAGES = {
+  remedy: { titled: 0.35, untitled: 0.4 },
+  symptom: { titled: 0.5, untitled: 0.6 },
+  procedure: { titled: 0.6, untitled: 0.8 },
+  other: { titled: 0.6, untitled: 0.7 },
+};
 
 // How much of a concept a hit covers.
 const HEADING_CREDITS = { equivalent: 1, related: 0.8 };
 const BODY_CREDITS = { equivalent: 0.8, related: 0.3 };
+const SYMPTOM_BODY_CREDITS = { equivalent: 1, related: 0.5 };
 const DISTANT_SENTENCE_FACTOR = 0.6;
 const SEPARATED_TERM_FACTOR = 0.4;
 const WINDOW_SENTENCE_COUNT = 2;
@@ -34,13 +36,14 @@ function listCredits(concepts, lines, credits) {
 }
 
 /** Returns how fully each concept is covered, by the headings and the adjacent sentences that cover most. */
-function computeCredits(concepts, match) {
+function computeCredits({ concepts, intent }, match) {
+  const bodyCredits = intent === 'symptom' ? SYMPTOM_BODY_CREDITS : BODY_CREDITS;
   const inHeading = listCredits(concepts, [match.heading], HEADING_CREDITS);
-  const anywhere = listCredits(concepts, listLines(match), BODY_CREDITS);
+  const anywhere = listCredits(concepts, listLines(match), bodyCredits);
   return match.body
     .map((_, start) => [...match.context, ...match.body.slice(start, start + WINDOW_SENTENCE_COUNT)])
     .map((lines) =>
-      listCredits(concepts, lines, BODY_CREDITS).map((credit, index) =>
+      listCredits(concepts, lines, bodyCredits).map((credit, index) =>
         Math.max(credit, inHeading[index], DISTANT_SENTENCE_FACTOR * anywhere[index]),
       ),
     )
@@ -63,13 +66,16 @@ function isSeparatedTerm(concepts, index, match) {
 
 function computeDemands({ concepts, intent }, credits) {
   const covered = concepts.filter((concept, index) => isRequired(concept) && credits[index] > 0);
-  // Beside a recognized symptom, a word that neither the manuals nor the synonym maps know is incidental.
-  const isSymptomRecognized =
-    intent === 'symptom' && covered.some((concept) => concept.role === 'subject' && concept.isInLexicon);
+  // A word that neither the manuals nor the synonym maps know is incidental to a symptom ("stops at teatime"),
+  // unless it comes first and no known subject matches ("my scooter stops").
+  const hasKnownSubject = covered.some((concept) => concept.role === 'subject' && concept.isInLexicon);
+  const mayBeIncidental = (concept) =>
+    intent === 'symptom' && (hasKnownSubject || concept !== concepts.find(isRequired));
   return concepts.map((concept) => {
     if (!isRequired(concept)) return 0;
     if (concept.role === 'generic') return intent === 'symptom' ? GENERIC_SYMPTOM_DEMAND : GENERIC_DEMAND;
-    const isIncidental = isSymptomRecognized && concept.alternatives.length === 0 && !concept.isInLexicon;
+    const isIncidental =
+      mayBeIncidental(concept) && concept.alternatives.length === 0 && !concept.isInLexicon;
     const isClauseCovered = covered.some(({ clauseIndex }) => clauseIndex === concept.clauseIndex);
     return (isIncidental ? INCIDENTAL_WORD_DEMAND : 1) * (isClauseCovered ? 1 : OTHER_CLAUSE_DEMAND);
   });
@@ -78,7 +84,7 @@ function computeDemands({ concepts, intent }, credits) {
 /** Returns the share of the question's weight that a ranked chunk covers, from 0 to 1. */
 export function computeCoverage(query, { match }) {
   const { concepts, intent } = query;
-  const credits = computeCredits(concepts, match).map((credit, index) =>
+  const credits = computeCredits(query, match).map((credit, index) =>
     intent !== 'symptom' && isSeparatedTerm(concepts, index, match) ? credit * SEPARATED_TERM_FACTOR : credit,
   );
   const demands = computeDemands(query, credits);
@@ -92,9 +98,9 @@ export function computeCoverage(query, { match }) {
 
 function getThreshold({ concepts, intent }, { topic, match }) {
   const isTitled = match.heading.hits.some((hit) => concepts[hit.conceptIndex].role === 'subject');
-  const untitledMargin = intent === 'procedure' ? UNTITLED_PROCEDURE_MARGIN : UNTITLED_MARGIN;
-  const symptomCoverage = topic === 'troubleshooting' ? MIN_REMEDY_COVERAGE : MIN_SYMPTOM_COVERAGE;
-  return (intent === 'symptom' ? symptomCoverage : MIN_COVERAGE) + (isTitled ? 0 : untitledMargin);
+  const isRemedy = intent === 'symptom' && topic === 'troubleshooting';
+  const { titled, untitled } = MIN_COVERAGES[isRemedy ? 'remedy' : intent] ?? MIN_COVERAGES.other;
+  return isTitled ? titled : untitled;
 }
 
 /** Tells whether a ranked chunk covers enough of the question to be shown as its answer. */

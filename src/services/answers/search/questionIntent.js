@@ -10,7 +10,7 @@ const SYMPTOM_PATTERN =
   /\b(why|wrong|problems?|issues?|wont|cant|doesnt|isnt|not|no|cannot|unable|keeps|fix|troubleshoot|warum|wieso|nicht|kein\w*|was tun|pourquoi|pas|que faire)\b|n['’]t\b/;
 const PROCEDURE_PATTERN = /\b(how|steps|make it|wie|comment|como|hoe)\b/;
 const QUESTION_WORD_PATTERN =
-  /^\W*(what|whats|which|where|when|who|can|could|is|are|does|do|should|tell|explain|was|welche\w*|wo|wann|wer|kann|darf|ist|quel\w*|qu|que|qui|ou|quand|est|peut|puis|faut)\b/;
+  /^\W*(what|whats|which|where|when|who|can|could|is|are|does|do|should|tell|explain|was|welche\w*|wo|wann|wer|kann|darf|ist|quel\w*|qu|que|qui|ou|quand|est|peut|je peux|puis|faut)\b/;
 
 const INTENT_PATTERNS = [
   ['duration', DURATION_PATTERN],
