@@ -74,6 +74,7 @@ scene('ask', async ({ page, t, capture }) => {
     page,
     t,
   );
+  await page.getByRole('heading', { name: t('ask:welcome.suggestions') }).waitFor();
   await capture('ask-welcome');
 
   await pressButton(t('ask:scope.label', { name: '' }));

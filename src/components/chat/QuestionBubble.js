@@ -5,6 +5,7 @@ import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
 import { Icon } from '../common/Icon.js';
 import { StyledText } from '../common/StyledText.js';
 import { Touchable } from '../common/Touchable.js';
+import { isolateText } from './isolateText.js';
 
 export const BUBBLE_TAIL_RADIUS = 8;
 
@@ -21,7 +22,7 @@ export function QuestionBubble({ text, onDelete }) {
       )}
       <View style={[styles.bubble, { backgroundColor: palette.accentFill }]}>
         <StyledText selectable variant="button" color="onAccent">
-          {text}
+          {isolateText(text)}
         </StyledText>
       </View>
     </View>

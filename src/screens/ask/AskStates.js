@@ -5,12 +5,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ManualProgress } from '../../components/cards/ManualProgress.js';
 import { ProductPickerSheet } from '../../components/cards/ProductPickerSheet.js';
 import { Button } from '../../components/common/Button.js';
-import { RowCard } from '../../components/common/Card.js';
-import { ListRow } from '../../components/common/ListRow.js';
+import { Card } from '../../components/common/Card.js';
 import { Notice } from '../../components/common/Notice.js';
 import { StateView } from '../../components/common/StateView.js';
+import { StyledText } from '../../components/common/StyledText.js';
+import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { joinDetails } from '../../locales/formatters.js';
-import { SPACING } from '../../styles/tokens.js';
+import { getManual } from '../../services/manuals/manuals.js';
+import { RADII, SPACING } from '../../styles/tokens.js';
 
 /** A state in the place of the history, which scrolls on a small screen or above the keyboard. */
 export function StatePane({ children }) {
@@ -76,13 +78,15 @@ export function NoManualsState({ product, products, manuals, isCompact }) {
   );
 }
 
-function ReadingCard({ manual, title }) {
+function ReadingProgress({ manualId, title }) {
+  const { data: manual } = useServiceQuery(getManual, [manualId], { topics: ['manuals'] });
   return (
-    <RowCard>
-      <ListRow icon="book-clock-outline" title={title} trailing={null}>
-        <ManualProgress manual={manual} />
-      </ListRow>
-    </RowCard>
+    <Card style={styles.progress}>
+      <StyledText variant="label" numberOfLines={1}>
+        {title}
+      </StyledText>
+      {manual && <ManualProgress manual={manual} />}
+    </Card>
   );
 }
 
@@ -90,18 +94,21 @@ function ReadingCard({ manual, title }) {
 export function ReadingState({ manual, isCompact }) {
   const { t } = useTranslation('ask');
   if (isCompact)
-    return <ReadingCard manual={manual} title={t('reading.compact', { name: manual.productName })} />;
+    return (
+      <ReadingProgress manualId={manual.id} title={t('reading.compact', { name: manual.productName })} />
+    );
   return (
     <StateView
       icon="book-open-page-variant-outline"
       title={t('reading.title')}
       message={t('reading.message')}
     >
-      <ReadingCard manual={manual} title={joinDetails(manual.productName, manual.title)} />
+      <ReadingProgress manualId={manual.id} title={joinDetails(manual.title, manual.productName)} />
     </StateView>
   );
 }
 
 const styles = StyleSheet.create({
+  progress: { gap: 0, paddingVertical: SPACING.gap, borderRadius: RADII.field },
   pane: { flexGrow: 1, paddingHorizontal: SPACING.screen },
 });

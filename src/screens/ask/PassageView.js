@@ -51,6 +51,6 @@ export function PassageView({ passage, label, manuals }) {
 const styles = StyleSheet.create({
   passage: { gap: SPACING.gap },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  titles: { flex: 1 },
+  titles: { flex: 1, alignItems: 'flex-start' },
   blocks: { gap: 6 },
 });

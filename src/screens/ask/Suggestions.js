@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { isolateText } from '../../components/chat/isolateText.js';
 import { RowCard } from '../../components/common/Card.js';
 import { Chip } from '../../components/common/Chip.js';
 import { GradientBanner } from '../../components/common/GradientBanner.js';
@@ -36,7 +37,12 @@ export function Welcome({ suggestions, onAsk }) {
           <SectionHeader title={t('welcome.suggestions')} />
           <RowCard>
             {suggestions.map((text) => (
-              <ListRow key={text} icon="message-text-outline" title={text} onPress={() => onAsk(text)} />
+              <ListRow
+                key={text}
+                icon="message-text-outline"
+                title={isolateText(text)}
+                onPress={() => onAsk(text)}
+              />
             ))}
           </RowCard>
         </>
@@ -63,7 +69,7 @@ export function SuggestionChips({ productId, suggestions, onAsk }) {
         onPress={() => navigation.navigate('ErrorCodes', { productId })}
       />
       {suggestions.map((text) => (
-        <Chip key={text} label={text} onPress={() => onAsk(text)} />
+        <Chip key={text} label={isolateText(text)} onPress={() => onAsk(text)} />
       ))}
     </ScrollView>
   );

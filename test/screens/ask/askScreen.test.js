@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
-import { FlatList } from 'react-native';
 import { askQuestion, HISTORY_PAGE_SIZE } from '../../../src/services/answers/questions.js';
 import { deleteManual } from '../../../src/services/manuals/manuals.js';
 import { addDishwasher, addDryer } from '../../support/askFixtures.js';
@@ -158,7 +157,7 @@ describe('the history', () => {
       },
     });
     const [deleteButton] = await screen.findAllByRole('button', { name: 'Delete question: bread' });
-    const countLoadedQuestions = () => screen.UNSAFE_getByType(FlatList).props.data.length;
+    const countLoadedQuestions = () => screen.UNSAFE_getByProps({ inverted: true }).props.data.length;
 
     expect(countLoadedQuestions()).toBe(20);
     fireEvent(deleteButton, 'endReached');

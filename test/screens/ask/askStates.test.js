@@ -44,6 +44,7 @@ describe('without a ready manual', () => {
     });
 
     expect(await screen.findByText('Still reading your manual')).toBeOnTheScreen();
+    expect(await screen.findByText('Waiting for a connection')).toBeOnTheScreen();
     await act(async () => adapters.controls.setState({ network: 'online' }));
     expect(await screen.findByLabelText('Your question')).toBeOnTheScreen();
   });
