@@ -15,7 +15,7 @@ const MIN_GARBLED_SHARE = 0.1;
 const GARBLED_FONT_SHARE = 0.5;
 // Text of this length that is in no language may have a font map that swaps letters for other letters.
 const MIN_SCRAMBLED_LETTER_COUNT = 150;
-// Only a page with little text, or with a tall area free of text, has its graphics measured.
+// A page with little text, or with a tall area free of text, may show more than its text layer holds.
 const MAX_SPARSE_LETTER_COUNT = 400;
 const MIN_TEXTLESS_HEIGHT = 0.4;
 const MAX_EMPTY_LETTER_COUNT = 20;

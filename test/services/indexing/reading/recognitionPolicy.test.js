@@ -27,3 +27,30 @@ test.each([
     expect(await policy.findRecognitionReason(3, FULL_LAYER)).toBe(expectedReason);
   },
 );
+
+describe('after 12 short pages without graphics', () => {
+  const CAPTION_LAYER = { ...SPARSE_LAYER, letterCount: 60 };
+  let policy;
+
+  beforeEach(async () => {
+    const graphics = { imageCoverage: 0 };
+    policy = createPolicy(graphics);
+    for (let pageNumber = 1; pageNumber <= 12; pageNumber += 1)
+      await policy.findRecognitionReason(pageNumber, SPARSE_LAYER);
+    graphics.imageCoverage = 0.5;
+  });
+
+  test('does not measure another short page', async () => {
+    expect(await policy.findRecognitionReason(13, SPARSE_LAYER)).toBeNull();
+  });
+
+  test('still finds a scan under a caption', async () => {
+    expect(await policy.findRecognitionReason(13, CAPTION_LAYER)).toBe('scanned');
+  });
+
+  test('measures short pages again once a scan is found', async () => {
+    await policy.findRecognitionReason(13, CAPTION_LAYER);
+
+    expect(await policy.findRecognitionReason(14, SPARSE_LAYER)).toBe('scanned');
+  });
+});
