@@ -110,7 +110,7 @@ export function isCodeLine(text) {
 }
 
 const LEADING_CODE_PATTERN = new RegExp(
-  String.raw`^(?:(?:Error|Fault|Code|Fehler|Erreur)(?: code)? (?:${MIXED_CODE_SOURCE}|\d{1,4})|["“„«]?\s?(?:${MIXED_CODE_SOURCE}|[A-Za-z][A-Z](?=\s?[:=–]))["”“»]?)(?:\s?[:=–-]\s|\s[A-ZÀ-Þ])`,
+  String.raw`^(?:(?:Error|Fault|Code|Fehler|Erreur)(?: code)? (?:${MIXED_CODE_SOURCE}|\d{1,4})|["“„«]?\s?(?:${MIXED_CODE_SOURCE}|[A-Za-z][A-Z](?=\s?[:=–]| - ))["”“»]?)(?:\s?[:=–-]\s|\s[A-ZÀ-Þ])`,
 );
 
 /** Tells whether a line opens with a code and goes on to explain it. */

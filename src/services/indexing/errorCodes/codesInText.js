@@ -23,16 +23,17 @@ const EMBEDDED_CODE_PATTERN = new RegExp(
 );
 const QUOTED_CODE_PATTERN = /["“„«‘]\s?([A-Za-z0-9][\w:. -]{0,7}?)\s?["”“»’]/g;
 const ANNOUNCED_CODE_PATTERN =
-  /(?:[Ee]rror|[Ff]ault|[Cc]ode|Fehler(?:code)?|[Ee]rreur|shows|displays|affiche|zeigt)(?: message| number)?:? ([A-Za-z]{1,3}|\d{1,4})(?![\wÀ-ÿ°%’'-]|[:.,]\d| ?\d)|\b([A-Za-z]{2,3}) (?:error|appears|is displayed|is shown|flashes|s.affiche|erscheint)/g;
+  /(?:[Ee]rror|[Ff]ault|[Cc]ode|Fehler(?:code)?|[Ee]rreur|shows|displays|affiche|zeigt)(?: message| number)?:? ([A-Za-z]{1,3}|\d{1,4})(?![\wÀ-ÿ°%’'-]|[:.,]\d| ?\d)|\b([A-Za-z]{2,3}) (?:error|(appears|is displayed|is shown|flashes|s.affiche|erscheint))/g;
 const WORD_AND_NUMBER_PATTERN = /^[a-z]{2,3}\W|^[A-Z][a-z]{1,2}(?<!Err?)\W|^[AI] /;
 const SHORT_CAPITALIZED_PATTERN = /^[A-Z][a-z]{1,2}$/;
+const FIGURE_NUMBER_PATTERN = /^[^EF]\d{4}/;
 const FAULT_ANNOUNCEMENT_PATTERN = /^(?:error|fault|fehler|erreur)/i;
 const CONTROL_BEFORE_PATTERN =
   /(?:buttons?|keys?|press(?:ing)?|model(?:l|s)?|modèles?|type|fig(?:ure)?\.?|program(?:me|m)?s?|tasten?|touches?|boutons?|terminals?|fuse|zip|postal|pin)\s*["“„«([]?\s?$|\[$/i;
 const CONTROL_AFTER_PATTERN =
   /^\s?["”“»)\]]?(?:(?:,| and| or|\/) ?[A-Z]\d)*[\s-]*(?:buttons?|keys?|tasten?|bulb|lamp|socket|fuse|terminal)\b/i;
 const COMMON_ABBREVIATION_PATTERN =
-  /^(?:ON|OFF|OK|NO|LED|LCD|PCB|NTC|TV|USB|PIN|QR|AM|PM|EU|UK|US|NB|PS|MIN|MAX|ECO|THE|AND|NOT|FOR|DO|IS|IN|TO|OR|OF|AN?|I)$/;
+  /^(?:ON|OFF|OK|NO|LED|LCD|PCB|NTC|TV|USB|PIN|QR|AM|PM|EU|UK|US|NB|PS|MIN|MAX|ECO|THE|AND|NOT|FOR|DO|IS|IN|TO|OR|OF|AN?|I|IT|IL|ES|ONE|ALL|RED|BAR|DOT|KEY|FAN|LID|SET)$/;
 
 export function removeNumbering(text) {
   return text.replace(NUMBERING_PATTERN, '');
@@ -40,6 +41,14 @@ export function removeNumbering(text) {
 
 function isDisplayLetters(code) {
   return classifyCode(code) === 'letters' && !COMMON_ABBREVIATION_PATTERN.test(code);
+}
+
+/** Where the text marks it as a display text, a short word such as "Ub" counts too. */
+function isDisplayText(code) {
+  return (
+    isDisplayLetters(code) ||
+    (SHORT_CAPITALIZED_PATTERN.test(code) && !COMMON_ABBREVIATION_PATTERN.test(code.toUpperCase()))
+  );
 }
 
 function isAcceptedLabel(codes, label, separator, explanation) {
@@ -53,7 +62,9 @@ function isAcceptedLabel(codes, label, separator, explanation) {
   return codes.every((code) => {
     const kind = classifyCode(code);
     if (kind === 'number') return NUMBERED_ERROR_PATTERN.test(label);
-    return kind === 'mixed' ? !isLikelyNonCode(code) : code.length > 1 && isDisplayLetters(code);
+    return kind === 'mixed'
+      ? !isLikelyNonCode(code) && !FIGURE_NUMBER_PATTERN.test(code)
+      : code.length > 1 && isDisplayLetters(code);
   });
 }
 
@@ -108,13 +119,7 @@ function findQuotedCodes(text) {
   return [...text.matchAll(QUOTED_CODE_PATTERN)]
     .filter((match) => !namesControl(text, match))
     .map((match) => match[1])
-    .filter(
-      (code) =>
-        isDisplayLetters(code) ||
-        (classifyCode(code) === 'word' &&
-          SHORT_CAPITALIZED_PATTERN.test(code) &&
-          !COMMON_ABBREVIATION_PATTERN.test(code.toUpperCase())),
-    );
+    .filter(isDisplayText);
 }
 
 function findAnnouncedCodes(text) {
@@ -123,7 +128,7 @@ function findAnnouncedCodes(text) {
       const code = match[1] ?? match[2];
       return classifyCode(code) === 'number'
         ? FAULT_ANNOUNCEMENT_PATTERN.test(match[0])
-        : isDisplayLetters(code);
+        : (match[3] ? isDisplayText : isDisplayLetters)(code);
     })
     .map((match) => match[1] ?? match[2]);
 }

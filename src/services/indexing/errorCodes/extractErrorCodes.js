@@ -1,6 +1,12 @@
 import { getLast, uniteBoxes } from '../structure/geometry.js';
 import { CODE_TOPIC_PATTERN, FAULT_TOPIC_PATTERN } from './codeContext.js';
-import { computeHomoglyphKey, hasErrorPrefix, isCodeLine, normalizeCode } from './codeSyntax.js';
+import {
+  computeHomoglyphKey,
+  hasErrorPrefix,
+  isCodeLine,
+  normalizeCode,
+  startsWithCode,
+} from './codeSyntax.js';
 import { separateMeaning } from './passageBlocks.js';
 import { readProseEntries } from './proseEntries.js';
 import { readTableEntries } from './tableEntries.js';
@@ -10,33 +16,39 @@ const MAX_TABLE_INTERRUPTION = 2;
 const MAX_MERGED_ENTRY_COUNT = 4;
 const MAX_LISTED_RANGE_SIZE = 10;
 
-function describeTopic(texts) {
-  const isInCodeSection = texts.some((text) => CODE_TOPIC_PATTERN.test(text));
+function describeTopic(titles, hasIntroduction) {
+  const isInCodeSection = hasIntroduction || titles.some((text) => CODE_TOPIC_PATTERN.test(text));
   return {
     isInCodeSection,
-    isInFaultSection: isInCodeSection || texts.some((text) => FAULT_TOPIC_PATTERN.test(text)),
+    isInFaultSection: isInCodeSection || titles.some((text) => FAULT_TOPIC_PATTERN.test(text)),
   };
 }
 
+/** A list of codes may have no heading. Its introduction, or an entry that names a fault, stands in for one. */
 function introducesCodes({ type, text }) {
-  return type === 'paragraph' && text.length <= MAX_INTRODUCTION_LENGTH && CODE_TOPIC_PATTERN.test(text);
+  if (type === 'tableRow' || text.length > MAX_INTRODUCTION_LENGTH) return false;
+  return (
+    (type === 'paragraph' && CODE_TOPIC_PATTERN.test(text)) ||
+    (startsWithCode(text) && FAULT_TOPIC_PATTERN.test(text))
+  );
 }
 
 /** Returns all blocks in one list, each with its page and with what the text that heads it is about. */
 function listBlocksInContext(pages) {
   const contextBlocks = [];
   let headings = [];
-  let introduction = '';
+  let hasIntroduction = false;
   for (const { pageNumber, language, isNavigationPage, isRecognized, runningText = '', blocks } of pages) {
-    const readTopic = () => describeTopic([runningText, introduction, ...headings.map(({ text }) => text)]);
+    const readTopic = () =>
+      describeTopic([runningText, ...headings.map(({ text }) => text)], hasIntroduction);
     let topic = readTopic();
     for (const block of isNavigationPage ? [] : blocks) {
       if (block.type === 'heading') {
         headings = [...headings.filter(({ level }) => level < block.level), block];
-        if (!isCodeLine(block.text)) introduction = '';
+        hasIntroduction &&= isCodeLine(block.text) || startsWithCode(block.text);
         topic = readTopic();
       } else if (introducesCodes(block)) {
-        introduction = block.text;
+        hasIntroduction = true;
         topic = readTopic();
       }
       contextBlocks.push({ ...block, pageNumber, language, isRecognized, ...topic });

@@ -16,7 +16,7 @@ const MAX_BODY_BLOCK_COUNT = 16;
 const MAX_SERIES_DISTANCE = 8;
 const MAX_TITLE_LENGTH = 70;
 const MAX_INTRODUCTION_BLOCK_COUNT = 3;
-const CONDITION_PATTERN = /\b(?:if|when|while|wenn|bei|falls|si|lorsque|quand)\b/i;
+const CONDITION_PATTERN = /,|\b(?:if|when|while|wenn|bei|falls|si|lorsque|quand)\b/i;
 const INDENT_TOLERANCE = 0.004;
 const INLINE_LABEL_PATTERN = /(?<=[a-zà-ÿ)][.;,:])\s+(?=[A-Z]{1,3}[-:. ]?\d{1,3}(?:\s?[:=–-]\s| means ))/;
 const POSSIBLE_CODE_PATTERN = /\d|["“„«‘]|[A-Za-z][A-Z]\b/;
@@ -70,6 +70,16 @@ function continuesBody(block, leadBlock, { isInSeries, isEmpty }) {
   return isInSeries || isIndented || block.type === 'listItem';
 }
 
+/** In a series of codes, each has the blocks up to the next one. The last has as many as the one before it. */
+function measureSeriesBodyLength(blocks, leadIndex, nextIndex, codesByBlock) {
+  if (nextIndex !== -1 && nextIndex <= MAX_SERIES_DISTANCE) return nextIndex;
+  const previousBlocks = blocks.slice(Math.max(0, leadIndex - MAX_SERIES_DISTANCE), leadIndex).reverse();
+  return Math.max(
+    0,
+    previousBlocks.findIndex((block) => codesByBlock.has(block)),
+  );
+}
+
 /** Returns the blocks after blocks[leadIndex] that still explain `lead`. They end before any other code. */
 function collectBody(blocks, leadIndex, lead, codesByBlock) {
   const leadBlock = blocks[leadIndex];
@@ -77,7 +87,7 @@ function collectBody(blocks, leadIndex, lead, codesByBlock) {
   const nextIndex = followingBlocks.findIndex(
     (block) => codesByBlock.has(block) && !sharesCode(lead.codes, codesByBlock.get(block)),
   );
-  const isInSeries = nextIndex !== -1 && nextIndex <= MAX_SERIES_DISTANCE;
+  const seriesBodyLength = measureSeriesBodyLength(blocks, leadIndex, nextIndex, codesByBlock);
   const body = [];
   let length = 0;
   for (const block of nextIndex === -1 ? followingBlocks : followingBlocks.slice(0, nextIndex)) {
@@ -87,7 +97,13 @@ function collectBody(blocks, leadIndex, lead, codesByBlock) {
       body.length > 0 &&
       EXPLANATION_LABEL_PATTERN.exec(body[body.length - 1].text)?.[0] === body[body.length - 1].text;
     if (length > MAX_BODY_LENGTH || block.pageNumber > leadBlock.pageNumber + 1) break;
-    if (!continuesBody(block, leadBlock, { isInSeries, isEmpty: isEmpty || followsLabel })) break;
+    if (
+      !continuesBody(block, leadBlock, {
+        isInSeries: body.length < seriesBodyLength,
+        isEmpty: isEmpty || followsLabel,
+      })
+    )
+      break;
     body.push(block);
     length += block.text.length;
   }

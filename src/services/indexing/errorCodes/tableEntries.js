@@ -1,107 +1,26 @@
 // Reads the codes of a table. A table is a run of tableRow blocks, perhaps over several pages.
-import { computeShare } from '../structure/geometry.js';
 import {
-  CAUSE_HEADER_PATTERN,
   CODE_HEADER_PATTERN,
-  FAULT_HEADER_PATTERN,
+  LOWER_CASE_START_PATTERN,
   REMEDY_HEADER_PATTERN,
   WORD_PATTERN,
 } from '../structure/vocabulary.js';
 import {
-  CODE_TOPIC_PATTERN,
-  DISPLAY_CUE_PATTERN,
-  FAULT_SYMPTOM_PATTERN,
-  FAULT_TOPIC_PATTERN,
-} from './codeContext.js';
+  describeColumn,
+  findCodeColumn,
+  isDistinctCode,
+  isFaultTable,
+  parseCodeCell,
+} from './codeColumns.js';
+import { DISPLAY_CUE_PATTERN, FAULT_SYMPTOM_PATTERN } from './codeContext.js';
 import { findCodesInText, splitLeadingCodes } from './codesInText.js';
-import {
-  classifyCode,
-  hasErrorPrefix,
-  isLikelyNonCode,
-  parseCodeLabel,
-  replaceHomoglyphs,
-} from './codeSyntax.js';
+import { classifyCode, hasErrorPrefix, parseCodeLabel, replaceHomoglyphs } from './codeSyntax.js';
 import { convertCell } from './passageBlocks.js';
 
-const MIN_CODE_SHARE = 0.5;
-const MIN_SYMPTOM_SHARE = 0.5;
 const MIN_DETAIL_NUMBER_LENGTH = 3;
 const MAX_SYMPTOM_CELL_LENGTH = 220;
 const MISREAD_CODE_PATTERN = /^([EF][-:.]?)([\dOoIlSZB]{1,3})$/;
-const LIST_CODE_PATTERN = /^.{2,3}$|\d/;
 const INSTRUCTION_PATTERN = /^(?:\d\. )?(?:press|hold|drücken|appuye)/i;
-const ORDINAL_HEADER_PATTERN = /^(?:no|nr|n°|#|item|pos)\.?$/i;
-
-function isDistinctCode(code) {
-  const kind = classifyCode(code);
-  return kind === 'letters' || (kind === 'mixed' && !isLikelyNonCode(code));
-}
-
-function parseCodeCell(text) {
-  const codes = parseCodeLabel(text);
-  // The lines of a narrow cell are joined with spaces, which also separate its codes.
-  const wordCodes = codes.length > 0 ? codes : parseCodeLabel(text.replaceAll(' ', ','));
-  const isList = wordCodes.every(isDistinctCode) && wordCodes.every((code) => LIST_CODE_PATTERN.test(code));
-  return codes.length > 0 || isList ? wordCodes : [];
-}
-
-function describeColumn(rows, columnIndex) {
-  const header = rows.find((row) => row.columnHeaders)?.columnHeaders[columnIndex] ?? '';
-  const labels = rows
-    .map((row) => row.cells[columnIndex])
-    .filter(Boolean)
-    .map(parseCodeCell);
-  const isShareOf = (predicate) => computeShare(labels, (codes) => codes.some(predicate)) >= MIN_CODE_SHARE;
-  const isExplanation = CAUSE_HEADER_PATTERN.test(header) || REMEDY_HEADER_PATTERN.test(header);
-  return {
-    columnIndex,
-    header,
-    hasCodeHeader: CODE_HEADER_PATTERN.test(header) && !isExplanation,
-    hasCodes: isShareOf(isDistinctCode),
-    hasNumbers: isShareOf((code) => classifyCode(code) === 'number'),
-    hasErrorPrefixes: isShareOf(hasErrorPrefix),
-  };
-}
-
-function isFaultTable(rows, columns) {
-  return (
-    rows[0].isInFaultSection ||
-    columns.some(
-      ({ header }) =>
-        FAULT_TOPIC_PATTERN.test(header) ||
-        FAULT_HEADER_PATTERN.test(header) ||
-        REMEDY_HEADER_PATTERN.test(header),
-    )
-  );
-}
-
-/** Returns the column that holds nothing but codes, or undefined. */
-function findCodeColumn(rows, columns) {
-  const hasSymptoms = computeShare(rows, (row) => FAULT_SYMPTOM_PATTERN.test(row.text)) >= MIN_SYMPTOM_SHARE;
-  if (!isFaultTable(rows, columns)) {
-    return columns.find(
-      (column) =>
-        column.hasCodes &&
-        (column.hasCodeHeader || column.hasErrorPrefixes || rows.length > 2) &&
-        hasSymptoms,
-    );
-  }
-  const isNumberColumn = ({ hasNumbers, header, columnIndex }) =>
-    hasNumbers &&
-    (FAULT_TOPIC_PATTERN.test(header) ||
-      (columnIndex === 0 &&
-        rows[0].isInCodeSection &&
-        !ORDINAL_HEADER_PATTERN.test(header) &&
-        rows[0].cells[0] !== '1'));
-  return (
-    columns.find((column) => column.hasCodeHeader && column.hasCodes) ??
-    columns.find(
-      (column) => column.hasCodes && (column.hasErrorPrefixes || column.columnIndex === 0 || hasSymptoms),
-    ) ??
-    columns.find(isNumberColumn) ??
-    columns.find((column) => column.hasCodeHeader && CODE_TOPIC_PATTERN.test(column.header))
-  );
-}
 
 /** OCR reads "E5" as "ES". Among codes of one pattern the digits can be restored. */
 function repairMisreadCode(code, row, column) {
@@ -130,11 +49,9 @@ function readSymptomCell(row, columnIndex, isAboutFaults) {
   const lead = splitLeadingCodes(text);
   const namedCodes = findCodesInText(text);
   if (lead && (isAboutFaults || (lead.codes.every(hasErrorPrefix) && FAULT_SYMPTOM_PATTERN.test(row.text)))) {
-    return {
-      ...lead,
-      codes: [...new Set([...lead.codes, ...namedCodes.filter(hasErrorPrefix)])],
-      columnIndex,
-    };
+    const codes = [...new Set([...lead.codes, ...namedCodes.filter(hasErrorPrefix)])];
+    const isMidSentence = !lead.isPunctuated && LOWER_CASE_START_PATTERN.test(lead.explanation);
+    return { codes, columnIndex, explanation: isMidSentence ? text : lead.explanation };
   }
   if (INSTRUCTION_PATTERN.test(text)) return null;
   const codes = namedCodes.filter(

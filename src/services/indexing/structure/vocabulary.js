@@ -23,7 +23,7 @@ const createLabelPattern = (words) => new RegExp(String.raw`^[⚠!\s]*(?:${words
 export const WARNING_LABEL_PATTERN = createLabelPattern(WARNING_WORDS);
 export const NOTE_LABEL_PATTERN = createLabelPattern(NOTE_WORDS);
 export const HAZARD_PATTERN =
-  /^(?:(?:WARNING|CAUTION|DANGER|WARNUNG|VORSICHT|ACHTUNG|AVERTISSEMENT|ATTENTION)\s|(?:Warning|Caution|Achtung|Vorsicht) [A-Z]|(?:Risk|Danger) of |(?:Risques?|Danger) d|[A-Z][a-z]+ hazard\b|[A-ZÄÖÜ][a-zäöüß]+gefahr\b)/;
+  /^(?:(?:WARNING|CAUTION|DANGER|WARNUNG|VORSICHT|ACHTUNG|AVERTISSEMENT|ATTENTION)\s|(?:Warning|Caution|Achtung|Vorsicht) [A-Z]|(?:[Rr]isk|Danger) of |(?:Risques?|Danger) d|[A-Z][a-z]+(?: or [a-z]+)? [Hh]azard\b|[A-ZÄÖÜ][a-zäöüß]+gefahr\b)/;
 
 const CODE_HEADER_WORDS = String.raw`codes?|error|fault (?:no|number)|display(?:ed)?|indication|fehler-?(?:code|nummer|meldung|nr)|fehleranzeige|st[öo]rungs?-?(?:code|nummer)|anzeige|affichage|erreur|alarm|messages?|meldung`;
 const FAULT_HEADER_WORDS = String.raw`problems?|symptoms?|faults?|trouble|issue|malfunction|failure|st[öo]rung(?:en)?|fehler|probl[èe]mes?|sympt[ôo]mes?|pannes?|anomalies?|d[ée]fauts?`;

@@ -281,6 +281,20 @@ describe('tables', () => {
     });
   });
 
+  test.each([
+    [
+      ['01', '02', '10'],
+      ['01', '02', '10'],
+    ],
+    [['1', '2', '3'], []],
+  ])('tells the fault numbers %j from row numbers', async (numbers, expectedCodes) => {
+    const rows = [
+      ['No.', 'Problem', 'Remedy'],
+      ...numbers.map((number) => [number, 'No heat.', 'Reset it.']),
+    ];
+    expect((await extractCodes(createTablePage(rows))).map(({ code }) => code)).toEqual(expectedCodes);
+  });
+
   test('cites the row', async () => {
     const [, { citations }] = await extractCodes(
       createTablePage([
@@ -339,6 +353,29 @@ describe('prose', () => {
     expect((await extractTexts(createTextPage([text], placeTitle('Roasting')))).E3).toBe(
       'If the display shows E3, the probe is loose. Push it deeper.',
     );
+  });
+
+  test('reads a list of codes that has no heading of its own', async () => {
+    const texts = ['RS - Room sensor error.', 'P1 - The bucket is full.'];
+    expect(await extractTexts(createTextPage(texts, placeTitle('Features')))).toEqual({
+      RS: 'Room sensor error.',
+      P1: 'The bucket is full.',
+    });
+  });
+
+  test('gives the last code of a series its remedy', async () => {
+    const texts = [
+      'Error 12: No flame',
+      '',
+      'Open the gas valve.',
+      '',
+      'Error 14: No draught',
+      '',
+      'Clear the flue.',
+      '',
+      'Keep this guide.',
+    ];
+    expect((await extractTexts(createTextPage(texts)))[14]).toBe('No draught | Clear the flue.');
   });
 
   test('separates two codes in one sentence', async () => {
