@@ -8,6 +8,7 @@ import {
   updateReadPageCount,
 } from '../../database/manuals.js';
 import { selectManualFiles } from '../../database/referencedFiles.js';
+import { truncateWriteAheadLog } from '../../database/writeAheadLog.js';
 import { AppError } from '../errors.js';
 import { deleteLibraryFiles } from '../library/libraryFiles.js';
 import { getManualCacheDirectory } from '../library/paths.js';
@@ -71,6 +72,7 @@ export async function deleteManual(context, manualId) {
     files.map((file) => file.path),
   );
   await context.fileStore.deleteDirectory(getManualCacheDirectory(context, manualId));
+  await truncateWriteAheadLog(context.database);
 }
 
 /**
