@@ -44,7 +44,7 @@ export function createPreviewViewAdapters({ controls }) {
 }
 
 const styles = StyleSheet.create({
-  table: { alignItems: 'center', backgroundColor: '#2e2721' },
+  table: { paddingTop: 140, paddingBottom: 100, alignItems: 'center', backgroundColor: '#2e2721' },
   litTable: { backgroundColor: '#5a4c40' },
-  subject: { top: '23%', width: '68%', height: '60%', transform: [{ rotate: '-1.5deg' }] },
+  subject: { flex: 1, width: '68%', transform: [{ rotate: '-1.5deg' }] },
 });

@@ -21,7 +21,7 @@ test('four captured pages become one ready manual whose text is searchable', asy
     { source: 'photos', pageCount: 4, status: 'ready' },
   ]);
   await pressControl(/^Paper manual/);
-  await fillField('Search this manual', 'citric acid');
+  await fillField('Search manual', 'citric acid');
   expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
   expect(await screen.findByRole('img', { name: 'Page 3 of 4' })).toBeOnTheScreen();
 });

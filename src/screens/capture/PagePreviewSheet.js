@@ -19,12 +19,14 @@ import {
 } from '../../services/capture/capturePages.js';
 import { SPACING } from '../../styles/tokens.js';
 
-const IMAGE_HEIGHT_RATIO = 0.5;
+// The title bar, the buttons and the safe areas take about this much; the photo gets the rest.
+const CONTROLS_HEIGHT = 370;
+const MIN_IMAGE_HEIGHT = 160;
 
 function PagePreview({ page, isFirst, isLast, onRetake, onDeleted }) {
   const { t } = useTranslation('capture');
   const context = useServiceContext();
-  const imageHeight = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
+  const imageHeight = Math.max(useWindowDimensions().height - CONTROLS_HEIGHT, MIN_IMAGE_HEIGHT);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [error, setError] = useState(null);
   const edit = useAction(

@@ -145,7 +145,12 @@ const styles = StyleSheet.create({
   emptyStrip: { justifyContent: 'center', paddingHorizontal: SPACING.large },
   list: { flex: 1, height: STRIP_HEIGHT },
   cell: { width: CELL_WIDTH, height: STRIP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  thumbnail: { width: THUMBNAIL_WIDTH, height: THUMBNAIL_HEIGHT, borderRadius: RADII.page },
+  thumbnail: {
+    width: THUMBNAIL_WIDTH,
+    height: THUMBNAIL_HEIGHT,
+    borderRadius: RADII.page,
+    pointerEvents: 'none',
+  },
   pending: { alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',

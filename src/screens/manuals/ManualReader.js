@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Screen } from '../../components/common/Screen.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
@@ -18,8 +18,12 @@ import { ThumbnailStrip } from './ThumbnailStrip.js';
 import { useCurrentPage } from './useCurrentPage.js';
 import { useManualSearch } from './useManualSearch.js';
 
+// At a large text size, a notice scrolls rather than take the page's space.
+const MAX_NOTICE_HEIGHT_RATIO = 0.28;
+
 export function ManualReader({ manual, initialPageNumber, initialCitation }) {
   const { t } = useTranslation('viewer');
+  const windowHeight = useWindowDimensions().height;
   const [pageNumber, setPageNumber] = useCurrentPage(manual, initialPageNumber);
   const [mode, setMode] = useState('original');
   const [citation, setCitation] = useState(initialCitation);
@@ -70,11 +74,13 @@ export function ManualReader({ manual, initialPageNumber, initialCitation }) {
             </>
           )}
         </View>
-        <ManualNotice
-          manual={manual}
-          pageNumber={pageNumber}
-          isHardToRead={hardToReadPageNumbers.includes(pageNumber)}
-        />
+        <ScrollView style={{ maxHeight: windowHeight * MAX_NOTICE_HEIGHT_RATIO }}>
+          <ManualNotice
+            manual={manual}
+            pageNumber={pageNumber}
+            isHardToRead={hardToReadPageNumbers.includes(pageNumber)}
+          />
+        </ScrollView>
       </View>
       <View style={styles.page}>
         {mode === 'original' && (

@@ -6,7 +6,8 @@ import { listPageNumbers } from '../../services/viewer/viewerPages.js';
 import { SPACING } from '../../styles/tokens.js';
 import { PageImage } from './PageImage.js';
 
-const MAX_SCALE = 5;
+// A double tap also zooms to this scale.
+const MAX_SCALE = 3;
 // The current page and one on each side.
 const MOUNTED_PAGE_COUNT = 3;
 
@@ -18,7 +19,10 @@ export function PagePager({ manual, pageNumber, query, currentHit, citation, onP
   const galleryRef = useRef(null);
   const galleryPageNumber = useRef(pageNumber);
   const pageNumbers = useMemo(() => listPageNumbers(manual.pageCount), [manual.pageCount]);
-  const bounds = { width: pagerSize.width - 2 * SPACING.screen, height: pagerSize.height - 2 * SPACING.gap };
+  const bounds = {
+    width: pagerSize.width - 2 * SPACING.screen,
+    height: pagerSize.height - 2 * SPACING.small,
+  };
 
   useEffect(() => {
     if (pageNumber === galleryPageNumber.current) return;

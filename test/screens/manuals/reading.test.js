@@ -15,7 +15,7 @@ function openPdf(pages = PAGES) {
 }
 
 async function searchFor(text, expectedStatus) {
-  await fillField('Search this manual', text);
+  await fillField('Search manual', text);
   await screen.findByText(expectedStatus);
 }
 
@@ -105,7 +105,7 @@ describe('search', () => {
 
   test('says when nothing matches', async () => {
     await openPdf();
-    await fillField('Search this manual', 'sourdough');
+    await fillField('Search manual', 'sourdough');
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
 
