@@ -135,6 +135,8 @@ const ERROR_PREFIX_PATTERN = /^(?:E|F|ERR?)\d/;
 const NON_CODE_KEY_PATTERN =
   /^(?:\d+(?:[AGHKLMSVWX]|[CKM]M|[CDM]L|[KM][GW]|[KMG]?HZ|[GMT]B|DB|LBS?|OZ|IN|FT|MIN|SEC|HRS?|RPM|BAR|PSI|KWH|[AP]M|ST|ND|RD|TH|D|M[23])|\d{2,}[CFP]|(?:CO|MP|USB|HDMI|IPX?|CR|LR|EN|ISO|IEC|DIN|NO|NR|FIG|ABB|TEL|PH|WPA|PM)\d.*|H2O|R(?:22|32|290|134A|410A|600A?))$/;
 
+const DRAWING_NUMBER_PATTERN = /^[A-DG-Z]0\d{3}/;
+
 /** Tells whether a code starts as only error codes do: E5, F21, Err 3. */
 export function hasErrorPrefix(code) {
   return ERROR_PREFIX_PATTERN.test(normalizeCode(code));
@@ -142,5 +144,5 @@ export function hasErrorPrefix(code) {
 
 /** Tells whether text with a code's shape is more likely something else, such as 230V, 40C or R600a. */
 export function isLikelyNonCode(code) {
-  return NON_CODE_KEY_PATTERN.test(normalizeCode(code));
+  return NON_CODE_KEY_PATTERN.test(normalizeCode(code)) || DRAWING_NUMBER_PATTERN.test(code);
 }

@@ -26,14 +26,14 @@ const ANNOUNCED_CODE_PATTERN =
   /(?:[Ee]rror|[Ff]ault|[Cc]ode|Fehler(?:code)?|[Ee]rreur|shows|displays|affiche|zeigt)(?: message| number)?:? ([A-Za-z]{1,3}|\d{1,4})(?![\wÀ-ÿ°%’'-]|[:.,]\d| ?\d)|\b([A-Za-z]{2,3}) (?:error|(appears|is displayed|is shown|flashes|s.affiche|erscheint))/g;
 const WORD_AND_NUMBER_PATTERN = /^[a-z]{2,3}\W|^[A-Z][a-z]{1,2}(?<!Err?)\W|^[AI] /;
 const SHORT_CAPITALIZED_PATTERN = /^[A-Z][a-z]{1,2}$/;
-const FIGURE_NUMBER_PATTERN = /^[^EF]\d{4}/;
 const FAULT_ANNOUNCEMENT_PATTERN = /^(?:error|fault|fehler|erreur)/i;
 const CONTROL_BEFORE_PATTERN =
   /(?:buttons?|keys?|press(?:ing)?|model(?:l|s)?|modèles?|type|fig(?:ure)?\.?|program(?:me|m)?s?|tasten?|touches?|boutons?|terminals?|fuse|zip|postal|pin)\s*["“„«([]?\s?$|\[$/i;
 const CONTROL_AFTER_PATTERN =
   /^\s?["”“»)\]]?(?:(?:,| and| or|\/) ?[A-Z]\d)*[\s-]*(?:buttons?|keys?|tasten?|bulb|lamp|socket|fuse|terminal)\b/i;
 const COMMON_ABBREVIATION_PATTERN =
-  /^(?:ON|OFF|OK|NO|LED|LCD|PCB|NTC|TV|USB|PIN|QR|AM|PM|EU|UK|US|NB|PS|MIN|MAX|ECO|THE|AND|NOT|FOR|DO|IS|IN|TO|OR|OF|AN?|I|IT|IL|ES|ONE|ALL|RED|BAR|DOT|KEY|FAN|LID|SET)$/;
+  /^(?:ON|OFF|OK|NO|LED|LCD|PCB|NTC|TV|USB|PIN|QR|AM|PM|EU|UK|US|NB|PS|MIN|MAX|ECO|THE|AND|NOT|FOR|DO|IS|IN|TO|OR|OF|AN?|I)$/;
+const COMMON_WORD_PATTERN = /^(?:It|Il|Es|One|All|Red|Bar|Dot|Key|Fan|Lid|Set)$/;
 
 export function removeNumbering(text) {
   return text.replace(NUMBERING_PATTERN, '');
@@ -47,7 +47,9 @@ function isDisplayLetters(code) {
 function isDisplayText(code) {
   return (
     isDisplayLetters(code) ||
-    (SHORT_CAPITALIZED_PATTERN.test(code) && !COMMON_ABBREVIATION_PATTERN.test(code.toUpperCase()))
+    (SHORT_CAPITALIZED_PATTERN.test(code) &&
+      !COMMON_WORD_PATTERN.test(code) &&
+      !COMMON_ABBREVIATION_PATTERN.test(code.toUpperCase()))
   );
 }
 
@@ -62,9 +64,7 @@ function isAcceptedLabel(codes, label, separator, explanation) {
   return codes.every((code) => {
     const kind = classifyCode(code);
     if (kind === 'number') return NUMBERED_ERROR_PATTERN.test(label);
-    return kind === 'mixed'
-      ? !isLikelyNonCode(code) && !FIGURE_NUMBER_PATTERN.test(code)
-      : code.length > 1 && isDisplayLetters(code);
+    return kind === 'mixed' ? !isLikelyNonCode(code) : code.length > 1 && isDisplayLetters(code);
   });
 }
 
