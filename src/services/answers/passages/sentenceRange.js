@@ -15,7 +15,8 @@ function measureLength(sentences, start, end) {
 }
 
 /** Returns the index of the chunk's sentence that adds most to what the heading says, or 0 if none adds much. */
-function findAnchor({ concepts, intent }, chunk, sentences) {
+function findAnchor(query, chunk, sentences) {
+  const { concepts } = query;
   const headingValues = getBestHits(concepts, [chunk.match.heading], 'value');
   const minScore = MIN_ADDED_WEIGHT_RATIO * sumWeights(concepts, headingValues);
   const scores = sentences.map(({ chunkId, line }) => {
@@ -24,7 +25,7 @@ function findAnchor({ concepts, intent }, chunk, sentences) {
     const addedValues = values.map((value, index) => (headingValues[index] > 0 ? 0 : value));
     const addedWeight = sumWeights(concepts, addedValues);
     const score = addedWeight + REPEATED_CONCEPT_FACTOR * sumWeights(concepts, values);
-    if (containsFigure(line.text, intent)) return FIGURE_FACTOR * (score + minScore);
+    if (containsFigure(line.text, query)) return FIGURE_FACTOR * (score + minScore);
     return addedWeight > minScore ? score : 0;
   });
   return scores.indexOf(Math.max(...scores));

@@ -64,18 +64,27 @@ function isSeparatedTerm(concepts, index, match) {
   return !listLines(match).some(({ hits }) => hits.some((hit) => hits.some((other) => isPair(hit, other))));
 }
 
+function isUnknown(concept) {
+  return concept.alternatives.length === 0 && !concept.isInLexicon;
+}
+
+/** "My scooter does not start" opens with an unknown word, and only its generic verb matches. */
+function isAboutSomethingElse(concepts, credits) {
+  const firstConcept = concepts.find(isRequired);
+  const isSubjectCovered = concepts.some(
+    (concept, index) => concept.role === 'subject' && credits[index] > 0,
+  );
+  return firstConcept === undefined || (isUnknown(firstConcept) && !isSubjectCovered);
+}
+
 function computeDemands({ concepts, intent }, credits) {
   const covered = concepts.filter((concept, index) => isRequired(concept) && credits[index] > 0);
-  // A word that neither the manuals nor the synonym maps know is incidental to a symptom ("stops at teatime"),
-  // unless it comes first and no known subject matches ("my scooter stops").
-  const hasKnownSubject = covered.some((concept) => concept.role === 'subject' && concept.isInLexicon);
-  const mayBeIncidental = (concept) =>
-    intent === 'symptom' && (hasKnownSubject || concept !== concepts.find(isRequired));
+  // Beside a recognized symptom, an unknown word is incidental: "it stops at teatime".
+  const isSymptomRecognized = intent === 'symptom' && covered.some((concept) => concept.isInLexicon);
   return concepts.map((concept) => {
     if (!isRequired(concept)) return 0;
     if (concept.role === 'generic') return intent === 'symptom' ? GENERIC_SYMPTOM_DEMAND : GENERIC_DEMAND;
-    const isIncidental =
-      mayBeIncidental(concept) && concept.alternatives.length === 0 && !concept.isInLexicon;
+    const isIncidental = isSymptomRecognized && isUnknown(concept);
     const isClauseCovered = covered.some(({ clauseIndex }) => clauseIndex === concept.clauseIndex);
     return (isIncidental ? INCIDENTAL_WORD_DEMAND : 1) * (isClauseCovered ? 1 : OTHER_CLAUSE_DEMAND);
   });
@@ -87,13 +96,14 @@ export function computeCoverage(query, { match }) {
   const credits = computeCredits(query, match).map((credit, index) =>
     intent !== 'symptom' && isSeparatedTerm(concepts, index, match) ? credit * SEPARATED_TERM_FACTOR : credit,
   );
+  if (isAboutSomethingElse(concepts, credits)) return 0;
   const demands = computeDemands(query, credits);
   const totalWeight = sumWeights(concepts, demands);
   const coveredWeight = sumWeights(
     concepts,
     demands.map((demand, index) => demand * credits[index]),
   );
-  return totalWeight > 0 ? coveredWeight / totalWeight : 0;
+  return coveredWeight / totalWeight;
 }
 
 function getThreshold({ concepts, intent }, { topic, match }) {

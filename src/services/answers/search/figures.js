@@ -1,10 +1,25 @@
-// Both patterns are tested against index terms, in which "40W" is "40 w" and "years" is "year".
-const DURATION_PATTERN =
-  /(\d|\b(one|two|three|six|twelv|onc|twice|everi|zwei|drei|einmal|jed|deux|troi|foi|chaqu)) (\S+ )?(s|h|sec\w*|sek\w*|min\w*|hour|day|week|month|year|stund|tag|woch|mona\w*|jahr|heur|jour|semain|moi|an|anne\w*)\b|\b(daili|week|month|annual|taglich|wochentlich|monatlich|jahrlich)\b/;
+import { extractTerms } from '../../indexing/terms/extractTerms.js';
+
+const TIME_WORDS = {
+  en: 'seconds minutes hours days daily weeks months years annually',
+  de: 'Sekunden Minuten Stunden Tage täglich Wochen Monate Jahre jährlich',
+  fr: 'secondes minutes heures jours semaines mois années',
+};
+// Both patterns are tested against index terms, in which "90min" is "90 min".
+const SHORT_DURATION_PATTERN = /\d (s|h|sec|min|std|an)\b/;
 const NUMBER_PATTERN = /\d/;
 
+const timeTerms = new Map();
+
+function containsTimeWord(terms, language) {
+  if (!timeTerms.has(language))
+    timeTerms.set(language, new Set(extractTerms(TIME_WORDS[language] ?? '', language)));
+  return terms.split(' ').some((term) => timeTerms.get(language).has(term));
+}
+
 /** Tells whether a line of terms holds the kind of figure that a 'duration' or 'quantity' question asks for. */
-export function containsFigure(terms, intent) {
-  if (intent === 'duration') return DURATION_PATTERN.test(terms);
+export function containsFigure(terms, { intent, languages }) {
+  if (intent === 'duration')
+    return SHORT_DURATION_PATTERN.test(terms) || containsTimeWord(terms, languages[0]);
   return intent === 'quantity' && NUMBER_PATTERN.test(terms);
 }

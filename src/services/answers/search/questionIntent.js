@@ -8,7 +8,7 @@ const MEASURE_QUESTION_PATTERN =
   /^\W*(what|whats|which|welche\w*|quel\w*)\b.*\b(temperatur\w*|size|weight|capacit\w*|dimensions?|speed|pressure|voltage|wattage|consumption|gewicht|leistung|druck|taille|poids|quantite|puissance|pression|vitesse|taux|concentration)\b/;
 const SYMPTOM_PATTERN =
   /\b(why|wrong|problems?|issues?|wont|cant|doesnt|isnt|not|no|cannot|unable|keeps|fix|troubleshoot|warum|wieso|nicht|kein\w*|was tun|pourquoi|pas|que faire)\b|n['’]t\b/;
-const PROCEDURE_PATTERN = /\b(how|steps|make it|wie|comment|como|hoe)\b/;
+const PROCEDURE_PATTERN = /\b(how|steps|make it|wie|comment|como|hoe)\b|如何|怎[么麼样樣]|方法|كيف/;
 const QUESTION_WORD_PATTERN =
   /^\W*(what|whats|which|where|when|who|can|could|is|are|does|do|should|tell|explain|was|welche\w*|wo|wann|wer|kann|darf|ist|quel\w*|qu|que|qui|ou|quand|est|peut|je peux|puis|faut)\b/;
 

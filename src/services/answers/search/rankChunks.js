@@ -25,11 +25,12 @@ export function selectCandidateIds(concepts) {
     .map(([id]) => id);
 }
 
-function hasRequestedFigure({ concepts, intent }, { kind, match }) {
+function hasRequestedFigure(query, { kind, match }) {
+  const { concepts, intent } = query;
   const isOnSubject = (line) => line.hits.some((hit) => isRequired(concepts[hit.conceptIndex]));
   const isWhollyOnSubject = kind === 'tableRow' || (intent === 'duration' && isOnSubject(match.heading));
   return match.body.some(
-    (line) => containsFigure(line.text, intent) && (isWhollyOnSubject || isOnSubject(line)),
+    (line) => containsFigure(line.text, query) && (isWhollyOnSubject || isOnSubject(line)),
   );
 }
 

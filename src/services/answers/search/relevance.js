@@ -1,7 +1,7 @@
 import { getBestHits, listLines, sumMatchedWeights, sumWeights } from './matchTerms.js';
 
 // BM25F. A hit in the heading counts as several in the body.
-const HEADING_FREQUENCY = 3;
+const HEADING_FREQUENCY = 2;
 const CONTEXT_FREQUENCY = 0.7;
 const SATURATION = 0.8;
 const LENGTH_NORMALIZATION = 0.5;
@@ -9,8 +9,8 @@ const TYPICAL_TERM_COUNT = 40;
 
 // The other signals, relative to BM25F.
 const BEST_SENTENCE_WEIGHT = 0.4;
-const HEADING_FIT_WEIGHT = 0.3;
-const ADJACENT_PAIR_WEIGHT = 0.3;
+const HEADING_FIT_WEIGHT = 0.15;
+const ADJACENT_PAIR_WEIGHT = 0.5;
 const SECTION_WEIGHT = 0.3;
 
 function scoreFields(concepts, match) {

@@ -1,7 +1,8 @@
+import { stem as stemEnglishWord } from 'porter2';
 import { newStemmer } from 'snowball-stemmers';
 
+// English uses porter2, a much faster implementation of the same Snowball algorithm.
 const ALGORITHM_NAMES = new Map([
-  ['en', 'english'],
   ['de', 'german'],
   ['fr', 'french'],
   ['es', 'spanish'],
@@ -25,6 +26,7 @@ const ENGLISH_BASE_FORMS = new Map(
 // "réglée" only by its accent. It also leaves "réglage" and "règlent" apart from "régler".
 const FRENCH_PLURAL_PATTERN = /([^s]{3})s$/;
 const FRENCH_VERB_ENDING_PATTERN = /(?:(.{2})ee|(.{4})age|(.{3}[^m])ent)$/;
+const FRENCH_FINAL_Y_PATTERN = /y$/;
 // The German algorithm leaves "blinkt" and "gereinigt" apart from "blinken" and "reinigen".
 const GERMAN_UMLAUT_DIGRAPH_PATTERN = /([aou])e/g;
 const GERMAN_PARTICIPLE_PATTERN = /^(ein|aus|an|ab|auf)?ge(.{3,}t)$/;
@@ -38,10 +40,8 @@ function runSnowball(word, language) {
 }
 
 function stemFrenchWord(word) {
-  return runSnowball(
-    word.replace(FRENCH_PLURAL_PATTERN, '$1').replace(FRENCH_VERB_ENDING_PATTERN, '$1$2$3e'),
-    'fr',
-  );
+  const baseForm = word.replace(FRENCH_PLURAL_PATTERN, '$1').replace(FRENCH_VERB_ENDING_PATTERN, '$1$2$3e');
+  return runSnowball(baseForm, 'fr').replace(FRENCH_FINAL_Y_PATTERN, 'i');
 }
 
 function stemGermanWord(word) {
@@ -55,8 +55,9 @@ function stemGermanWord(word) {
 
 /** Returns the stem of a folded word, or the word itself in a language without a stemmer. */
 export function stemWord(word, language) {
-  if (word.length < MIN_STEMMED_LENGTH || !ALGORITHM_NAMES.has(language)) return word;
+  if (word.length < MIN_STEMMED_LENGTH) return word;
+  if (language === 'en') return stemEnglishWord(ENGLISH_BASE_FORMS.get(word) ?? word);
   if (language === 'fr') return stemFrenchWord(word);
   if (language === 'de') return stemGermanWord(word);
-  return runSnowball(language === 'en' ? (ENGLISH_BASE_FORMS.get(word) ?? word) : word, language);
+  return ALGORITHM_NAMES.has(language) ? runSnowball(word, language) : word;
 }

@@ -27,7 +27,7 @@ const STOP_WORD_TEXTS = {
     van voor waar waarom wanneer wat welke wordt worden zijn`,
   pt: `a ao as com como da das de devo do dos e em meu minha na nas no nos o onde os ou para pode por posso qual
     quando que se seu sua um uma`,
-  ar: 'أن أو أين إذا إلى التي الذي على عن في كيف لماذا ما ماذا متى مع من هذا هذه هل هو هي',
+  ar: 'أن أو أين إذا إلى التي الذي على عن في كيف لماذا ما ماذا متى مع من هذا هذه هل هو هي يتم يجب يمكن يمكنني',
 };
 
 const NEGATION_TEXTS = {
