@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { App } from '../../src/App.js';
 import { i18n, setAppLanguage } from '../../src/i18n.js';
 import { closeLibrary, openLibrary } from '../../src/services/library/openLibrary.js';
@@ -60,5 +61,11 @@ export function PreviewApp() {
     if (!window.dogear) startPreview(setMessage).then(setAdapters);
   }, []);
 
-  return adapters ? <App adapters={adapters} /> : <p className="message">{message}</p>;
+  if (!adapters) return <p className="message">{message}</p>;
+  return (
+    // react-native-web mirrors start and end styles only under a View that has `dir`.
+    <View dir={i18n.dir()} style={{ flex: 1 }}>
+      <App adapters={adapters} />
+    </View>
+  );
 }

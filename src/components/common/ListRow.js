@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.small,
     rowGap: SPACING.tiny,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 132, gap: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '57%', gap: 1 },
 });

@@ -44,6 +44,6 @@ export function FormTextField({ control, name, translateError, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  suffix: { paddingEnd: SPACING.card },
+  suffix: { paddingHorizontal: SPACING.card },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

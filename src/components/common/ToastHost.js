@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { usePalette } from '../../context/PaletteContext.js';
+import { useToastStore } from '../../stores/toastStore.js';
 import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
 import { Icon } from './Icon.js';
 import { StyledText } from './StyledText.js';
 import { Touchable } from './Touchable.js';
-
-// Clears the tab bar and a form's footer button.
-const BOTTOM_OFFSET = 88;
 
 function ToastCard({ message, icon, onUndo }) {
   const { t } = useTranslation();
@@ -35,12 +33,13 @@ const TOAST_TYPES = { message: ({ isVisible, props }) => isVisible && <ToastCard
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const bottomOffset = useToastStore((state) => state.bottomOffset);
   return (
     <Toast
       config={TOAST_TYPES}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + bottomOffset}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Screen } from '../../components/common/Screen.js';
 import { TabHeader } from '../../components/common/ScreenHeader.js';
 import { QueryFallback } from '../../components/common/StateView.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
+import { useToastOffset } from '../../hooks/useToastOffset.js';
 import { listProducts } from '../../services/products/products.js';
 import { SPACING } from '../../styles/tokens.js';
 import { DeletedProductState, NoManualsState, ReadingState, StatePane } from './AskStates.js';
@@ -15,6 +16,9 @@ import { ScopeButton } from './ScopeButton.js';
 import { SuggestionChips, useSuggestedQuestions, Welcome } from './Suggestions.js';
 import { useCitableManuals } from './useCitableManuals.js';
 import { useConversation } from './useConversation.js';
+
+// Clears the tab bar, the composer and the suggestions.
+const TOAST_OFFSET = 200;
 
 /** Asks the route's `question` once, as soon as `canAsk`. */
 function useRouteQuestion({ route, navigation }, canAsk, onAsk) {
@@ -89,6 +93,7 @@ export function AskScreen({ route, navigation }) {
   const productsQuery = useServiceQuery(listProducts, [], { topics: ['products'] });
   const manualsQuery = useCitableManuals();
   const conversation = useConversation(productId);
+  useToastOffset(TOAST_OFFSET);
   const products = productsQuery.data ?? [];
   const product = products.find(({ id }) => id === productId);
   const selectScope = (selectedId) =>
