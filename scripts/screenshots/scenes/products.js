@@ -44,7 +44,7 @@ scene('adding a product', async ({ page, t, capture }) => {
   await capture('product-link-sheet');
   await setControls(page, { network: 'offline' });
   await pressButton(page, t('products:link.fetch'));
-  await page.getByText(t('manualProgress.offline')).last().scrollIntoViewIfNeeded();
+  await page.getByText(t('manualProgress.offline')).filter({ visible: true }).scrollIntoViewIfNeeded();
   await capture('product-manual-offline');
   await setControls(page, { network: 'online' });
   await page.getByRole('button', { name: t('products:manuals.rescan') }).scrollIntoViewIfNeeded();

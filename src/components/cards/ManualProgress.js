@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatBytes } from '../../locales/formatters.js';
@@ -22,6 +23,12 @@ function describeReading({ status, readPageCount, pageCount }, t) {
   };
 }
 
+/** A locked phone suspends the reading, so the screen stays on while it is shown. */
+function KeepAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 /** "Reading page 14 of 32" and a bar, for a manual that is pending, downloading or indexing. */
 export function ManualProgress({ manual }) {
   const { t } = useTranslation();
@@ -29,6 +36,7 @@ export function ManualProgress({ manual }) {
     manual.status === 'downloading' ? describeDownload(manual, t) : describeReading(manual, t);
   return (
     <View style={styles.progress}>
+      {manual.status === 'indexing' && <KeepAwake />}
       <StyledText variant="caption" color="textSecondary">
         {text}
       </StyledText>

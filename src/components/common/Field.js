@@ -1,7 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { Children } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
 import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
 import { StyledText } from './StyledText.js';
+
+const MIN_FIELD_WIDTH = 150;
 
 /** A label above any control, with its error or hint beneath it. */
 export function Field({ label, error, hint, style, children }) {
@@ -35,12 +38,17 @@ export function FieldBox({ isFocused, hasError, style, children }) {
   );
 }
 
-/** Two fields side by side, which stack on a narrow screen. Give each the style FIELD_IN_ROW. */
+/** Fields side by side, which stack on a narrow screen or at a large text size. */
 export function FieldRow({ children }) {
-  return <View style={styles.row}>{children}</View>;
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => (
+        <View style={[styles.cell, { flexBasis }]}>{child}</View>
+      ))}
+    </View>
+  );
 }
-
-export const FIELD_IN_ROW = { flexGrow: 1, flexShrink: 1, flexBasis: 150 };
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
@@ -52,5 +60,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.field,
   },
+  cell: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
 });

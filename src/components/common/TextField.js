@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/tokens.js';
 import { Field } from './Field.js';
 import { InputBox } from './InputBox.js';
@@ -8,9 +8,11 @@ import { StyledText } from './StyledText.js';
 /** A labelled text input. `suffix` names its unit. */
 export function TextField({ label, error, hint, suffix, trailing, style, ...inputProps }) {
   const suffixText = suffix && (
-    <StyledText variant="caption" color="textSecondary" style={styles.suffix}>
-      {suffix}
-    </StyledText>
+    <View style={styles.suffix}>
+      <StyledText variant="caption" color="textSecondary">
+        {suffix}
+      </StyledText>
+    </View>
   );
   return (
     <Field label={label} error={error} hint={hint} style={style}>
@@ -44,6 +46,6 @@ export function FormTextField({ control, name, translateError, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  suffix: { paddingHorizontal: SPACING.card },
+  suffix: { marginEnd: SPACING.card },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

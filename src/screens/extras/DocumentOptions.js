@@ -3,7 +3,7 @@ import { RowCard } from '../../components/common/Card.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Toggle } from '../../components/common/Toggle.js';
 import { PAPER_SIZES } from '../../services/extras/documents/documentShell.js';
-import { SegmentedControl } from '../settings/SegmentedControl.js';
+import { SegmentedControl } from '../../components/common/SegmentedControl.js';
 
 const CONTENT_ICONS = { photos: 'image-outline', maintenance: 'wrench-outline', notes: 'note-text-outline' };
 

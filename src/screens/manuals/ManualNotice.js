@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ManualProgress } from '../../components/cards/ManualProgress.js';
 import { Notice } from '../../components/common/Notice.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { describeError } from '../../locales/formatters.js';
 import { rescanManual } from '../../services/manuals/manuals.js';
-import { ReadingProgress } from './ReadingProgress.js';
 
 /** The line above the page: reading progress, a failure, or a warning that this page is hard to read. */
 export function ManualNotice({ manual, pageNumber, isHardToRead }) {
@@ -25,7 +25,7 @@ export function ManualNotice({ manual, pageNumber, isHardToRead }) {
       />
     );
   }
-  if (manual.status !== 'ready') return <ReadingProgress manual={manual} />;
+  if (manual.status !== 'ready') return <ManualProgress manual={manual} />;
   if (!isHardToRead) return null;
   return (
     <Notice

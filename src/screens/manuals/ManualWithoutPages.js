@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ManualProgress } from '../../components/cards/ManualProgress.js';
 import { Button } from '../../components/common/Button.js';
 import { Screen } from '../../components/common/Screen.js';
 import { StateView } from '../../components/common/StateView.js';
@@ -8,7 +9,6 @@ import { describeError } from '../../locales/formatters.js';
 import { rescanManual } from '../../services/manuals/manuals.js';
 import { ManualHeader } from './ManualHeader.js';
 import { ManualMenu } from './ManualMenu.js';
-import { ReadingProgress } from './ReadingProgress.js';
 
 /** A manual whose file is still downloading, or could not be downloaded or opened. */
 export function ManualWithoutPages({ manual }) {
@@ -33,7 +33,7 @@ export function ManualWithoutPages({ manual }) {
         </StateView>
       ) : (
         <StateView icon="book-arrow-down-outline" title={t('waiting.title')} message={t('waiting.message')}>
-          <ReadingProgress manual={manual} />
+          <ManualProgress manual={manual} />
         </StateView>
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../components/common/DateField.js';
-import { FIELD_IN_ROW, FieldRow } from '../../components/common/Field.js';
+import { FieldRow } from '../../components/common/Field.js';
 import { FormTextField } from '../../components/common/TextField.js';
 import { useToday } from '../../context/ServiceContext.js';
 import {
@@ -31,13 +31,8 @@ export function ProductFields({ control }) {
     <>
       <FormTextField {...getFieldProps('name')} placeholder={t('fields.namePlaceholder')} />
       <FieldRow>
-        <FormTextField
-          {...getFieldProps('brand')}
-          autoCapitalize="words"
-          autoCorrect={false}
-          style={FIELD_IN_ROW}
-        />
-        <FormTextField {...getFieldProps('model')} {...CODE_INPUT_PROPS} style={FIELD_IN_ROW} />
+        <FormTextField {...getFieldProps('brand')} autoCapitalize="words" autoCorrect={false} />
+        <FormTextField {...getFieldProps('model')} {...CODE_INPUT_PROPS} />
       </FieldRow>
       <RoomField control={control} translateError={translateError} />
       <FieldRow>
@@ -47,14 +42,8 @@ export function ProductFields({ control }) {
           maximumDate={today}
           hint={warrantyMonths !== '' && !purchaseDate.value && t('fields.purchaseDateHint')}
           onChange={purchaseDate.onChange}
-          style={FIELD_IN_ROW}
         />
-        <FormTextField
-          {...getFieldProps('warrantyMonths')}
-          inputMode="numeric"
-          suffix={t('fields.months')}
-          style={FIELD_IN_ROW}
-        />
+        <FormTextField {...getFieldProps('warrantyMonths')} inputMode="numeric" suffix={t('fields.months')} />
       </FieldRow>
       <ManualSourceField control={control} />
       <FormTextField {...getFieldProps('serial')} {...CODE_INPUT_PROPS} />

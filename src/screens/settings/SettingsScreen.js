@@ -14,7 +14,7 @@ import { BackupPassphraseRow } from '../backup/BackupPassphraseRow.js';
 import { NotificationSettingsRow } from '../reminders/NotificationSettingsRow.js';
 import { TranslationSettingsRow } from '../translation/TranslationSettingsRow.js';
 import { DeleteAllDataCard } from './DeleteAllDataCard.js';
-import { SegmentedControl } from './SegmentedControl.js';
+import { SegmentedControl } from '../../components/common/SegmentedControl.js';
 import { StorageCard } from './StorageCard.js';
 
 const APPEARANCES = ['system', 'light', 'dark'];

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { playSelectionHaptic } from '../../components/common/feedback.js';
-import { StyledText } from '../../components/common/StyledText.js';
-import { Touchable } from '../../components/common/Touchable.js';
+import { playSelectionHaptic } from './feedback.js';
+import { StyledText } from './StyledText.js';
+import { Touchable } from './Touchable.js';
 import { usePalette } from '../../context/PaletteContext.js';
 import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
 
