@@ -3,12 +3,12 @@ import { selectReadyManualIndexes } from '../../database/manualIndexes.js';
 import { AppError } from '../errors.js';
 import { answerErrorCodeQuestion } from './errorCodeAnswer.js';
 import { createPassages, listNeighbourIds, mergeBoxes } from './passages/createPassages.js';
-import { isAnswer } from './search/coverage.js';
+import { computeCoverage, isAnswer } from './search/coverage.js';
 import { resolveScope, searchChunks } from './search/searchChunks.js';
 
 export const MAX_QUESTION_LENGTH = 500;
 const RETRIEVED_CHUNK_COUNT = 5;
-const MIN_RUNNER_UP_SCORE_RATIO = 0.75;
+const MIN_RUNNER_UP_SCORE_RATIO = 0.8;
 
 function createAnswer(passages, retrievedChunks) {
   return {
@@ -27,7 +27,7 @@ function describeChunk({ productId, manualId, pageNumber, heading, language, blo
   return { productId, manualId, pageNumber, heading, text, box, language };
 }
 
-/** Returns the best chunk if it covers the question, and a close runner-up that does not repeat it. */
+/** Returns the best chunk if it covers the question, and a close runner-up that covers as much under another heading. */
 function selectAnswerChunks(query, [best, ...others]) {
   if (!best || !isAnswer(query, best)) return [];
   const runnerUp = others.find(
@@ -35,6 +35,7 @@ function selectAnswerChunks(query, [best, ...others]) {
       chunk.score >= MIN_RUNNER_UP_SCORE_RATIO * best.score &&
       chunk.language === best.language &&
       (chunk.productId !== best.productId || chunk.headingTerms !== best.headingTerms) &&
+      computeCoverage(query, chunk) >= computeCoverage(query, best) &&
       isAnswer(query, chunk),
   );
   return runnerUp ? [best, runnerUp] : [best];

@@ -16,7 +16,7 @@ const FILLER_TEXTS = {
     since solve someone something sometimes somewhere sort step steps still stuff suddenly supposed sure take takes
     tell terrible thank thanks thing things think though through time today too totally tried try trying unit until
     up use used uses using usually various want wanted wants way ways weird well whenever whole without work works
-    afterwards error errors instruct troubleshoot wrong yesterday yet ages bloody damn gonna hard he her home house mad mine nothing old pls sounds u wanna wat wht wich`,
+    error errors instruct troubleshoot wrong yesterday yet ages bloody damn gonna hard he her home house mad mine nothing old pls afterwards u wanna wat wht wich`,
   de: `aber ab alle alles andauernd anleitung aus bedeutet bedeutung bekomme bekommen benutze benutzen besten brauche
     braucht danke dauernd denn drin ein eigentlich einfach empfohlen erst funktioniert ganz gar geht genau gerade gerät
     gibt gleich gut hallo heißt her heute hier hilfe hin immer irgendwie jetzt komisch komme kommen kommt kriege lange

@@ -1,12 +1,16 @@
 import { formatAnswerText } from '../formatAnswerText.js';
 import { selectRowExcerpt } from './rowPassage.js';
+import { collectSectionChunks } from './sectionChunks.js';
 import { selectTextExcerpt } from './textPassage.js';
 
 // In characters. A numbered list is quoted whole up to maxStepsLength.
-const MAIN_LIMITS = { maxLength: 600, maxProcedureLength: 800, maxStepsLength: 1200 };
+const MAIN_LIMITS = { maxLength: 600, maxProcedureLength: 900, maxStepsLength: 1500 };
 const RUNNER_UP_LIMITS = { maxLength: 300, maxProcedureLength: 300, maxStepsLength: 300 };
+const MAX_RUNNER_UP_LENGTH = 450;
 const MAX_COMBINED_LENGTH = 1100;
-const NEIGHBOUR_OFFSETS = [-4, -3, -2, -1, 1, 2, 3, 4];
+const NEIGHBOUR_OFFSETS = [-5, -4, -3, -2, -1, 1, 2, 3, 4, 5, 6, 7];
+// Symbol fonts leave stray marks before a heading, and some manuals put headings in brackets.
+const HEADING_MARKS_PATTERN = /^[\s':$=/@*<[-]+|[>\]]+$/g;
 
 /** Returns the ids of the chunks into which a chunk's passage may continue. */
 export function listNeighbourIds(chunk) {
@@ -21,22 +25,6 @@ export function mergeBoxes(boxes) {
   return { x, y, width, height };
 }
 
-function isSubsection(other, chunk) {
-  return chunk.headingTerms !== '' && other.contextTerms.split('\n').includes(chunk.headingTerms);
-}
-
-/** Returns the chunks around `chunk` in its section and, after it, its subsections: only rows, or only prose. */
-function collectSection(chunk, chunksById) {
-  const isSibling = (other) => other?.manualId === chunk.manualId && other.language === chunk.language;
-  const isInSection = (other) => isSibling(other) && other.sectionNumber === chunk.sectionNumber;
-  const continuesSection = (other) => isInSection(other) || (isSibling(other) && isSubsection(other, chunk));
-  const section = [chunk];
-  while (isInSection(chunksById.get(section[0].id - 1))) section.unshift(chunksById.get(section[0].id - 1));
-  while (continuesSection(chunksById.get(section.at(-1).id + 1)))
-    section.push(chunksById.get(section.at(-1).id + 1));
-  return section.filter((other) => (other.blocks[0].type === 'tableRow') === (chunk.kind === 'tableRow'));
-}
-
 function createCitations(manualId, sources) {
   return [...new Set(sources.map((source) => source.pageNumber))].map((pageNumber) => ({
     manualId,
@@ -46,7 +34,7 @@ function createCitations(manualId, sources) {
 }
 
 function createPassage(query, chunk, chunksById, limits) {
-  const sectionChunks = collectSection(chunk, chunksById);
+  const sectionChunks = collectSectionChunks(chunk, chunksById);
   const { heading, blocks, sources } =
     chunk.kind === 'tableRow'
       ? selectRowExcerpt(chunk, sectionChunks)
@@ -57,7 +45,7 @@ function createPassage(query, chunk, chunksById, limits) {
     manualId,
     language,
     code: null,
-    heading,
+    heading: heading?.replace(HEADING_MARKS_PATTERN, '') || null,
     blocks,
     citations: createCitations(manualId, sources),
   };
@@ -74,7 +62,7 @@ export function createPassages(query, answerChunks, chunksById) {
   const [mainText, runnerUpText] = passages.map((passage) => formatAnswerText({ passages: [passage] }));
   if (runnerUpText === undefined) return passages;
   const isRepeated = passages[1].blocks.every((block) => mainText.includes(block.text));
-  return isRepeated || mainText.length + runnerUpText.length > MAX_COMBINED_LENGTH
-    ? passages.slice(0, 1)
-    : passages;
+  const isShort =
+    runnerUpText.length <= Math.min(MAX_RUNNER_UP_LENGTH, MAX_COMBINED_LENGTH - mainText.length);
+  return isShort && !isRepeated ? passages : passages.slice(0, 1);
 }

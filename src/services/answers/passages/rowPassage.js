@@ -1,5 +1,6 @@
+const MIN_TITLE_LENGTH = 2;
 const MAX_TITLE_LENGTH = 120;
-const MAX_MERGED_LENGTH = 900;
+const MAX_ROW_LENGTH = 900;
 
 const splitItems = (cell) =>
   cell
@@ -30,19 +31,26 @@ function collectRows(chunk, sectionChunks) {
     (other) => other.kind === 'tableRow' && firstCell !== '' && other.blocks[0].cells[0] === firstCell,
   );
   const length = siblings.reduce((sum, other) => sum + other.blocks[0].text.length - firstCell.length, 0);
-  return siblings.length > 0 && length <= MAX_MERGED_LENGTH ? siblings : [chunk];
+  return siblings.length > 0 && length <= MAX_ROW_LENGTH ? siblings : [chunk];
+}
+
+/** A row that the layout analysis merged with others may be a page long, so only its start is quoted. */
+function limitLength(blocks) {
+  const getStart = (index) => blocks.slice(0, index).reduce((sum, block) => sum + block.text.length, 0);
+  return blocks.filter((_, index) => getStart(index) < MAX_ROW_LENGTH);
 }
 
 /** Returns { heading, blocks, sources } for a table row. Its first cell is the heading. */
 export function selectRowExcerpt(chunk, sectionChunks) {
   const rowChunks = collectRows(chunk, sectionChunks);
   const [firstCell, ...otherCells] = chunk.blocks[0].cells;
-  const hasTitle = firstCell !== '' && firstCell.length <= MAX_TITLE_LENGTH && otherCells.some(Boolean);
+  const hasTitle =
+    firstCell.length >= MIN_TITLE_LENGTH && firstCell.length <= MAX_TITLE_LENGTH && otherCells.some(Boolean);
+  const isTroubleshooting = chunk.topic === 'troubleshooting';
+  const blocks = rowChunks.flatMap((row) => formatRow(row.blocks[0], hasTitle ? 1 : 0, isTroubleshooting));
   return {
     heading: hasTitle ? joinItems(firstCell) : chunk.heading,
-    blocks: rowChunks.flatMap(({ blocks }) =>
-      formatRow(blocks[0], hasTitle ? 1 : 0, chunk.topic === 'troubleshooting'),
-    ),
-    sources: rowChunks.map(({ pageNumber, blocks }) => ({ pageNumber, box: blocks[0].box })),
+    blocks: limitLength(blocks),
+    sources: rowChunks.map((row) => ({ pageNumber: row.pageNumber, box: row.blocks[0].box })),
   };
 }

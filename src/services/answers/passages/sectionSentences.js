@@ -2,15 +2,15 @@ import { splitBlockSentences } from '../../indexing/terms/indexChunkTerms.js';
 import { createLineMatcher } from '../search/matchTerms.js';
 
 const MAX_LABEL_LENGTH = 30;
-const SENTENCE_PUNCTUATION_PATTERN = /[.!?:。]/;
+const SHORT_SENTENCE_PATTERN = /^[^:].* .*[^.][.!?:]$|[。！？]$/;
 
-/** A few unpunctuated words on their own are a label in a figure, which means nothing without the figure. */
+/** A few words that are not a sentence are a label in a figure, which means nothing without the figure. */
 function isFigureLabel({ type, text }) {
-  return type === 'paragraph' && text.length <= MAX_LABEL_LENGTH && !SENTENCE_PUNCTUATION_PATTERN.test(text);
+  return type === 'paragraph' && text.length <= MAX_LABEL_LENGTH && !SHORT_SENTENCE_PATTERN.test(text);
 }
 
 /**
- * Returns the sentences of consecutive prose chunks as { text, line, block, chunkId, pageNumber }, where
+ * Returns the sentences of consecutive chunks as { text, line, block, chunkId, pageNumber }, where
  * `line` holds the matched concepts. The heading of a subsection is a sentence too.
  */
 export function listSentences(concepts, chunks) {

@@ -20,13 +20,15 @@ function findAnchor(query, chunk, sentences) {
   const headingValues = getBestHits(concepts, [chunk.match.heading], 'value');
   const minScore = MIN_ADDED_WEIGHT_RATIO * sumWeights(concepts, headingValues);
   const scores = sentences.map(({ chunkId, line }) => {
-    if (chunkId !== chunk.id) return 0;
     const values = getBestHits(concepts, [line], 'value');
     const addedValues = values.map((value, index) => (headingValues[index] > 0 ? 0 : value));
     const addedWeight = sumWeights(concepts, addedValues);
-    const score = addedWeight + REPEATED_CONCEPT_FACTOR * sumWeights(concepts, values);
-    if (containsFigure(line.text, query)) return FIGURE_FACTOR * (score + minScore);
-    return addedWeight > minScore ? score : 0;
+    const score =
+      chunkId === chunk.id && addedWeight > minScore
+        ? addedWeight + REPEATED_CONCEPT_FACTOR * sumWeights(concepts, values)
+        : 0;
+    // Where the heading says everything, the section's first figure is the answer.
+    return containsFigure(line.text, query) ? FIGURE_FACTOR * (score + minScore) : score;
   });
   return scores.indexOf(Math.max(...scores));
 }
@@ -45,6 +47,10 @@ function findStepLists(sentences) {
   return lists;
 }
 
+function introducesMore({ block, text }) {
+  return block.isSubheading || text.trimEnd().endsWith(':');
+}
+
 /** Extends a range by whole sentences up to maxLength: a little backward for context, and then forward. */
 function growRange(sentences, [start, end], maxLength) {
   const fits = (from, to) =>
@@ -53,19 +59,27 @@ function growRange(sentences, [start, end], maxLength) {
   while (fits(from - 1, to) && measureLength(sentences, from - 1, start) <= LEADING_CONTEXT_RATIO * maxLength)
     from -= 1;
   while (fits(from, to + 1)) to += 1;
-  while (fits(from - 1, to)) from -= 1;
-  while (to > end && sentences[to - 1].block.isSubheading) to -= 1;
+  while (fits(from - 1, to) && (fits(0, to) || sentences[from - 1].block === sentences[from].block))
+    from -= 1;
+  while (to > end && introducesMore(sentences[to - 1])) to -= 1;
   return [from, to];
 }
 
 /** Returns the range of a numbered list with the sentence that introduces it, or as much of it as fits. */
 function selectSteps(sentences, anchor, [start, end], { maxLength, maxStepsLength }) {
-  const introductionStart = measureLength(sentences, anchor, start) <= maxLength / 2 ? anchor : start;
-  const from = Math.min(introductionStart, start);
+  const hasShortIntroduction = anchor < start && measureLength(sentences, anchor, start) <= maxLength / 2;
+  const from = hasShortIntroduction ? anchor : start;
   if (measureLength(sentences, from, end) <= maxStepsLength)
     return growRange(sentences, [from, end], maxLength);
   const first = measureLength(sentences, from, anchor) <= maxLength ? from : anchor;
   return growRange(sentences, [first, first + 1], maxStepsLength);
+}
+
+/** Text that ends in a subheading may itself be the answer, so it is an introduction only if it is quoted too. */
+function isIntroduction(sentences, startsSection, { maxLength }) {
+  const length = measureLength(sentences, 0, sentences.length);
+  if (sentences.some(({ block }) => block.isSubheading)) return length <= maxLength / 2;
+  return startsSection || length <= maxLength;
 }
 
 /** Returns the range to quote: the numbered list at or just after the best sentence, or the sentences around it. */
@@ -73,7 +87,7 @@ export function selectSentenceRange(query, chunk, sentences, limits) {
   const anchor = findAnchor(query, chunk, sentences);
   const isProcedure = query.intent === 'procedure';
   const leadsToList = (start) =>
-    isProcedure && (anchor === 0 || measureLength(sentences, anchor, start) <= limits.maxLength);
+    isProcedure && isIntroduction(sentences.slice(anchor, start), anchor === 0, limits);
   const stepList = findStepLists(sentences).find(
     ([start, end]) => anchor < end && (anchor >= start || leadsToList(start)),
   );

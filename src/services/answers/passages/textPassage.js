@@ -2,6 +2,7 @@ import { isStep } from '../../indexing/createChunks.js';
 import { listSentences } from './sectionSentences.js';
 import { selectSentenceRange } from './sentenceRange.js';
 
+const WHITESPACE_PATTERN = /\s+/g;
 const MAX_WARNING_LENGTH = 300;
 
 /** Returns the sentences of the warning that directly precedes or follows the range. */
@@ -24,7 +25,8 @@ function joinSentences(sentences) {
     text: sentences
       .filter((sentence) => sentence.block === block)
       .map((sentence) => sentence.text)
-      .join('')
+      .join(block.type === 'tableRow' ? ' ' : '')
+      .replace(WHITESPACE_PATTERN, ' ')
       .trim(),
     ...(isStep(block) && { marker: block.marker }),
   }));

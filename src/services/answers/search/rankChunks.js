@@ -25,12 +25,15 @@ export function selectCandidateIds(concepts) {
     .map(([id]) => id);
 }
 
+function isOnSubject({ concepts }, line) {
+  return line.hits.some((hit) => isRequired(concepts[hit.conceptIndex]));
+}
+
 function hasRequestedFigure(query, { kind, match }) {
-  const { concepts, intent } = query;
-  const isOnSubject = (line) => line.hits.some((hit) => isRequired(concepts[hit.conceptIndex]));
-  const isWhollyOnSubject = kind === 'tableRow' || (intent === 'duration' && isOnSubject(match.heading));
+  const isWhollyOnSubject =
+    kind === 'tableRow' || (query.intent === 'duration' && isOnSubject(query, match.heading));
   return match.body.some(
-    (line) => containsFigure(line.text, query) && (isWhollyOnSubject || isOnSubject(line)),
+    (line) => containsFigure(line.text, query) && (isWhollyOnSubject || isOnSubject(query, line)),
   );
 }
 

@@ -15,7 +15,8 @@ const MIN_STEMMED_LENGTH = 3;
 
 const ENGLISH_BASE_FORMS = new Map(
   `bent:bend blew:blow blown:blow broke:break broken:break built:build burnt:burn caught:catch children:child
-  chose:choose chosen:choose cheaper:cheap colder:cold darker:dark brighter:bright stronger:strong weaker:weak faster:fast feet:foot fell:fall fallen:fall found:find froze:freeze
+  chose:choose chosen:choose dirty:dirt dusty:dust foamy:foam frosty:frost greasy:grease icy:ice leaky:leak noisy:noise
+  rusty:rust smelly:smell smoky:smoke wobbly:wobble cheaper:cheap colder:cold darker:dark brighter:bright stronger:strong weaker:weak faster:fast feet:foot fell:fall fallen:fall found:find froze:freeze
   frozen:freeze heard:hear held:hold hotter:hot knives:knife lit:light lost:lose quicker:quick ran:run
   shook:shake shown:show slower:slow spilt:spill spun:spin taken:take torn:tear worn:wear`
     .split(/\s+/)

@@ -79,3 +79,18 @@ test('does not repeat a passage that the manual prints twice', async () => {
   const { ask } = await openLibraryWithManual([page, typesetPage('# Storage', createFiller(2)), page]);
   expect((await ask('child lock')).passages).toHaveLength(1);
 });
+
+test('does not skip a section’s own text for the steps under the next heading', async () => {
+  const { ask } = await openLibraryWithManual([
+    typesetPage(
+      '# Night light',
+      `Tap the moon key twice. ${createFiller(6)}`,
+      '# Step 1 Unpacking',
+      '1. Cut the straps.',
+      '2. Lift the box.',
+    ),
+  ]);
+  expect((await ask('how do I use the night light')).passages[0].blocks[0].text).toMatch(
+    /^Tap the moon key twice/,
+  );
+});
