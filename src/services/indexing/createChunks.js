@@ -17,6 +17,10 @@ export function isStep(block) {
   return block.type === 'listItem' && STEP_MARKER_PATTERN.test(block.marker ?? '');
 }
 
+function isRow(block) {
+  return block.type === 'tableRow';
+}
+
 /** Groups consecutive items so that no group's total length exceeds MAX_CHUNK_LENGTH, unless one item does. */
 function groupByLength(items, getLength) {
   const groups = [];
@@ -77,40 +81,36 @@ function isSymptomTitle(block, nextBlock, headings) {
   );
 }
 
-/** Returns runs of blocks that share a page and headings. Each table row is a run of its own. */
+/** Returns the section that `heading` opens. A heading with no text of its own is a parent, whatever its size. */
+function openSection(previousSection, heading, pageNumber) {
+  const { number, headings, hasText } = previousSection;
+  const parents = headings.filter(
+    (parent) => parent.level < heading.level || (!hasText && parent === headings.at(-1)),
+  );
+  return {
+    number: number + 1,
+    headings: [...parents.slice(-MAX_PARENT_HEADING_COUNT), heading],
+    pageNumber,
+    hasText: false,
+  };
+}
+
+/** Returns runs of blocks that share a page and a section. Each table row is a run of its own. */
 function splitRuns(pages) {
   const runs = [];
-  let headings = [];
-  let sectionNumber = 0;
+  let section = { number: 0, headings: [], pageNumber: 0, hasText: false };
   for (const page of pages) {
-    let run = null;
     const blocks = listContentBlocks(page);
-    for (const [index, pageBlock] of blocks.entries()) {
-      const block = isSymptomTitle(pageBlock, blocks[index + 1], headings)
-        ? { ...pageBlock, type: 'heading', level: Infinity }
-        : pageBlock;
-      if (block.type === 'heading') {
-        // A heading with no text of its own is a parent, whatever its size.
-        const emptyHeading = runs.at(-1)?.sectionNumber === sectionNumber ? null : headings.at(-1);
-        const parents = headings.filter((heading) => heading.level < block.level || heading === emptyHeading);
-        headings = [...parents.slice(-MAX_PARENT_HEADING_COUNT), { ...block, pageNumber: page.pageNumber }];
-        sectionNumber += 1;
-        run = null;
+    for (const [index, block] of blocks.entries()) {
+      if (block.type === 'heading' || isSymptomTitle(block, blocks[index + 1], section.headings)) {
+        section = openSection(section, { text: block.text, level: block.level ?? Infinity }, page.pageNumber);
         continue;
       }
-      if (run === null || block.type === 'tableRow' || run.blocks[0].type === 'tableRow') {
-        const isCurrent =
-          block.type === 'tableRow' ||
-          page.pageNumber - headings.at(-1)?.pageNumber <= MAX_HEADING_PAGE_DISTANCE;
-        run = {
-          page,
-          sectionNumber,
-          headings: isCurrent ? headings.map((heading) => heading.text) : [],
-          blocks: [],
-        };
-        runs.push(run);
-      }
-      run.blocks.push(block.type === 'tableRow' ? fillFirstCell(block, runs.at(-2)) : block);
+      section.hasText = true;
+      const run = runs.at(-1);
+      if (isRow(block)) runs.push({ page, section, blocks: [fillFirstCell(block, run)] });
+      else if (run?.page === page && run.section === section && !isRow(run.blocks[0])) run.blocks.push(block);
+      else runs.push({ page, section, blocks: [block] });
     }
   }
   return runs;
@@ -118,22 +118,24 @@ function splitRuns(pages) {
 
 function getChunkKind(page, blocks) {
   if (page.isNavigationPage) return 'navigation';
-  if (blocks[0].type === 'tableRow') return 'tableRow';
+  if (isRow(blocks[0])) return 'tableRow';
   return blocks.some(isStep) ? 'steps' : 'text';
 }
 
 /** Splits structured pages into chunks of about MAX_CHUNK_LENGTH characters that never cross a heading or page. */
 export function createChunks(structuredPages) {
-  return splitRuns(structuredPages).flatMap(({ page, sectionNumber, headings, blocks }) => {
-    const isTableRow = blocks[0].type === 'tableRow';
+  return splitRuns(structuredPages).flatMap(({ page, section, blocks }) => {
+    const isTableRow = isRow(blocks[0]);
+    const isNearHeading = isTableRow || page.pageNumber - section.pageNumber <= MAX_HEADING_PAGE_DISTANCE;
+    const headings = isNearHeading ? section.headings.map((heading) => heading.text) : [];
     const groups = isTableRow
       ? [blocks]
       : groupByLength(blocks.flatMap(splitLongBlock), (block) => block.text.length);
-    const topic = detectTopic([...headings, ...(blocks[0].columnHeaders ?? [])]);
+    const topic = detectTopic([page.runningText ?? '', ...headings, ...(blocks[0].columnHeaders ?? [])]);
     return groups.map((group) => ({
       pageNumber: page.pageNumber,
       language: page.language,
-      sectionNumber,
+      sectionNumber: section.number,
       kind: getChunkKind(page, group),
       topic,
       heading: headings.at(-1) ?? null,

@@ -12,7 +12,7 @@ const TOPIC_PATTERNS = [
   ],
 ];
 
-/** Returns what a passage's headings and column headers say it is about, or null. */
+/** Returns what a passage's running header, headings and column headers say it is about, or null. */
 export function detectTopic(titles) {
   const foldedTitles = titles.map(foldText);
   return TOPIC_PATTERNS.find(([, pattern]) => foldedTitles.some((title) => pattern.test(title)))?.[0] ?? null;

@@ -116,6 +116,13 @@ describe('scope', () => {
     expect(answer.kind).toBe('notFound');
   });
 
+  test('does not take a common part for the product whose name ends in it', async () => {
+    const { context, productId } = await openLibraryWithManual();
+    await addProductWithManual(context, { name: 'Water filter' }, FRIDGE_PAGES);
+    const answer = await answerQuestion(context, { text: 'how do I clean the lint filter', productId: null });
+    expect(answer.passages[0].productId).toBe(productId);
+  });
+
   test('survives the deletion of the product during the search', async () => {
     const { context, productId, ask } = await openLibraryWithManual();
     const [answer] = await Promise.all([ask('child lock'), deleteProduct(context, productId)]);

@@ -1,5 +1,6 @@
 import { extractTerms } from '../../indexing/terms/extractTerms.js';
 import { splitWords } from '../../indexing/terms/splitWords.js';
+import { ENGLISH_PRODUCT_SYNONYMS } from './englishProductSynonyms.js';
 import { ENGLISH_SYNONYMS } from './englishSynonyms.js';
 import { FRENCH_SYNONYMS } from './frenchSynonyms.js';
 import { GERMAN_SYNONYMS } from './germanSynonyms.js';
@@ -7,7 +8,7 @@ import { GERMAN_SYNONYMS } from './germanSynonyms.js';
 // Each line of a map reads "a, b > c, d". The phrases before ">" are equivalent to each other.
 // The optional phrases after it are related: "a" also finds "c", more weakly, but "c" does not find "a".
 const SYNONYM_TEXTS = new Map([
-  ['en', ENGLISH_SYNONYMS],
+  ['en', ENGLISH_SYNONYMS + ENGLISH_PRODUCT_SYNONYMS],
   ['de', GERMAN_SYNONYMS],
   ['fr', FRENCH_SYNONYMS],
 ]);

@@ -10,7 +10,7 @@ const LEADING_CONTEXT_RATIO = 0.2;
 
 // A range is [start, end): indexes into the section's sentences.
 
-function measureLength(sentences, start, end) {
+export function measureLength(sentences, start, end) {
   return sentences.slice(start, end).reduce((sum, sentence) => sum + sentence.text.length, 0);
 }
 

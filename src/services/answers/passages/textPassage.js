@@ -1,15 +1,34 @@
 import { isStep } from '../../indexing/createChunks.js';
 import { listSentences } from './sectionSentences.js';
-import { selectSentenceRange } from './sentenceRange.js';
+import { measureLength, selectSentenceRange } from './sentenceRange.js';
 
 const WHITESPACE_PATTERN = /\s+/g;
-const MAX_WARNING_LENGTH = 300;
+const MAX_WARNING_LENGTH = 400;
 
-/** Returns the sentences of the warning that directly precedes or follows the range. */
-function findAdjacentWarning(sentences, index, step) {
-  const block = sentences[index]?.block;
-  if (!block?.isWarning || block.text.length > MAX_WARNING_LENGTH) return [];
-  return sentences.filter((sentence, position) => sentence.block === block && (position - index) * step >= 0);
+/** Returns the runs of consecutive warning sentences, as [start, end) ranges. */
+function findWarnings(sentences) {
+  const warnings = [];
+  sentences.forEach(({ block }, index) => {
+    if (!block.isWarning) return;
+    if (warnings.at(-1)?.[1] === index) warnings.at(-1)[1] = index + 1;
+    else warnings.push([index, index + 1]);
+  });
+  return warnings;
+}
+
+/** Returns the range's sentences with the warnings that touch it. Steps also get the last warning before them. */
+function addWarnings(sentences, [start, end]) {
+  const warnings = findWarnings(sentences).filter(
+    ([from, to]) => measureLength(sentences, from, to) <= MAX_WARNING_LENGTH,
+  );
+  const hasSteps = sentences.slice(start, end).some(({ block }) => isStep(block));
+  const precedingWarning = hasSteps ? warnings.findLast(([from]) => from < start) : undefined;
+  const attached = warnings.filter(
+    (warning) => warning === precedingWarning || (warning[0] <= end && warning[1] >= start),
+  );
+  return sentences.filter((_, index) =>
+    [[start, end], ...attached].some(([from, to]) => index >= from && index < to),
+  );
 }
 
 function getBlockType(block) {
@@ -35,12 +54,7 @@ function joinSentences(sentences) {
 /** Returns { heading, blocks, sources }: the steps or sentences around the best match, with their warning. */
 export function selectTextExcerpt(query, chunk, sectionChunks, limits) {
   const sentences = listSentences(query.concepts, sectionChunks);
-  const [start, end] = selectSentenceRange(query, chunk, sentences, limits);
-  const selected = [
-    ...findAdjacentWarning(sentences, start - 1, -1),
-    ...sentences.slice(start, end),
-    ...findAdjacentWarning(sentences, end, 1),
-  ];
+  const selected = addWarnings(sentences, selectSentenceRange(query, chunk, sentences, limits));
   return {
     heading: chunk.heading,
     blocks: joinSentences(selected),

@@ -4,6 +4,11 @@ import { isFillerWord } from '../lexicon/fillerWords.js';
 import { getSynonymMap } from '../lexicon/synonyms.js';
 
 const MIN_IDENTIFIER_LENGTH = 2;
+// Like "machine", these do not name a product on their own: a question about "the pump" is not about the heat pump.
+const PART_WORDS = new Set(
+  splitWords(`alarm blower control door fan filter heater lamp light lock maker motor pump screen sensor speaker tank
+    thermostat timer filtre pompe porte lampe pumpe tür`),
+);
 
 function containsPhrase(terms, phrase) {
   return phrase.length >= MIN_IDENTIFIER_LENGTH && ` ${terms.join(' ')} `.includes(` ${phrase} `);
@@ -12,8 +17,8 @@ function containsPhrase(terms, phrase) {
 /** Returns the phrases that name a product: its name, its kind ("dishwasher" in "Old dishwasher") and synonyms. */
 function listNamePhrases(name, language) {
   const words = splitWords(name).filter((word) => Number.isNaN(Number(word)));
-  // "Machine" alone names nothing; "washing machine" does.
-  const kindWords = words.slice(isFillerWord(words.at(-1), language) ? -2 : -1);
+  const needsQualifier = isFillerWord(words.at(-1), language) || PART_WORDS.has(words.at(-1));
+  const kindWords = words.slice(needsQualifier ? -2 : -1);
   const [fullName, kind] = [name, kindWords.join(' ')].map((text) => extractTerms(text, language).join(' '));
   const synonyms = [fullName, kind].flatMap(
     (phrase) => getSynonymMap(language).get(phrase)?.equivalents ?? [],

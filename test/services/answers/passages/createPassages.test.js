@@ -94,3 +94,19 @@ test('does not skip a section’s own text for the steps under the next heading'
     /^Tap the moon key twice/,
   );
 });
+
+test('keeps the warning that opens a section when it skips to the steps', async () => {
+  const { ask } = await openLibraryWithManual([
+    typesetPage(
+      '# Descaling',
+      'WARNING: The descaler irritates the skin.',
+      `Note: ${createFiller(14)}`,
+      '1. Pour it in.',
+      '2. Rinse the tank.',
+    ),
+  ]);
+  expect((await ask('how do I descale it')).passages[0].blocks[0]).toEqual({
+    type: 'warning',
+    text: expect.stringContaining('The descaler irritates the skin.'),
+  });
+});
