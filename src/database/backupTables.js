@@ -33,6 +33,9 @@ export const EXCLUDED_TABLES = {
 // Bounds the memory of a backup: a manualPages row holds about 10 KB of text and layout.
 const ROWS_PER_PAGE = 50;
 
+// A restore only appends rows, so a page cache above 1 MB would cost memory and save no reads.
+const RESTORE_SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA cache_size = -1024;';
+
 export async function countRows(database, tableName) {
   const [{ rowCount }] = await database.selectRows(`SELECT COUNT(*) AS rowCount FROM ${tableName}`);
   return rowCount;
@@ -54,7 +57,7 @@ export async function createEmptyDatabase(sqlite, path, schemaVersion) {
   const schema = MIGRATIONS.slice(0, schemaVersion).join(';');
   try {
     await database.executeScript(
-      `PRAGMA foreign_keys = ON; BEGIN; ${schema}; PRAGMA user_version = ${schemaVersion}; COMMIT;`,
+      `${RESTORE_SETTINGS} BEGIN; ${schema}; PRAGMA user_version = ${schemaVersion}; COMMIT;`,
     );
   } catch (error) {
     await database.close();

@@ -5,7 +5,7 @@ import { createDamagedError } from './validation.js';
 
 export const FORMAT_VERSION = 1;
 export const ITERATION_COUNT = 600_000;
-export const DEFAULT_CHUNK_BYTES = 512 * 1024;
+export const DEFAULT_CHUNK_BYTES = 1024 * 1024;
 export const HEADER_BYTES = 121;
 export const TAG_BYTES = 16;
 
