@@ -1,23 +1,17 @@
 import { foldText, normalizeDigits } from '../../foldText.js';
 import { createLiteralPattern, getLiteralKey } from '../../literals.js';
 import { NOT_FOUND_REPLY } from './buildPrompt.js';
+import { keepsPolarity } from './checkPolarity.js';
+import { listWordPrefixes, listWords } from './words.js';
 
 const LITERAL_PATTERN = createLiteralPattern();
 const LEADING_NUMBER_PATTERN = /^[\d.]+/;
 // Two or three letters with a capital after the first, as in "OE", "dE" and "tCL".
 const LETTER_CODE_PATTERN = /\b[A-Za-z](?:[A-Z][A-Za-z]?|[a-z][A-Z])\b/g;
-const WORD_SEPARATOR_PATTERN = /[\s\d!-/:-@[-`{-~\u2000-\u206f\u3000-\u303f]+/;
-
-// Words are compared by their first letters, which ignores most inflection.
-const WORD_PREFIX_LENGTH = 4;
 const MIN_SHARED_WORD_RATIO = 0.6;
 
 function listLiteralKeys(text) {
   return (normalizeDigits(text).match(LITERAL_PATTERN) ?? []).map(getLiteralKey);
-}
-
-function listWords(text) {
-  return foldText(text).split(WORD_SEPARATOR_PATTERN);
 }
 
 function hasOnlySourceLiterals(replyText, sourceText) {
@@ -38,16 +32,16 @@ function hasOnlySourceLetterCodes(replyText, sourceText) {
 
 function sharesSourceWords(replyText, sourceText) {
   const foldedSource = foldText(sourceText);
-  const words = listWords(replyText).filter((word) => word.length >= WORD_PREFIX_LENGTH);
-  const sharedWords = words.filter((word) => foldedSource.includes(word.slice(0, WORD_PREFIX_LENGTH)));
+  const words = listWordPrefixes(replyText);
+  const sharedWords = words.filter((word) => foldedSource.includes(word));
   return words.length > 0 && sharedWords.length / words.length >= MIN_SHARED_WORD_RATIO;
 }
 
 /**
- * Returns whether a parsed reply is supported by `chunks`: it cites only their pages, and its numbers, units,
- * codes and most of its words occur in the chunks of the cited pages.
+ * Returns whether a parsed reply is supported by `chunks`: it cites only their pages, its numbers, units,
+ * codes and most of its words occur in the chunks of the cited pages, and it reverses none of their statements.
  */
-export function isReplySupported({ blocks, pageNumbers }, chunks) {
+export function isReplySupported({ blocks, pageNumbers }, chunks, polarityRules) {
   const replyText = blocks.map((block) => block.text).join('\n');
   if (pageNumbers.length === 0 || replyText.includes(NOT_FOUND_REPLY)) return false;
   if (!pageNumbers.every((pageNumber) => chunks.some((chunk) => chunk.pageNumber === pageNumber)))
@@ -57,9 +51,13 @@ export function isReplySupported({ blocks, pageNumbers }, chunks) {
     .filter((chunk) => pageNumbers.includes(chunk.pageNumber))
     .flatMap((chunk) => [chunk.heading, chunk.text])
     .join('\n');
+  const listedReplyText = blocks
+    .map(({ type, text }) => (type === 'paragraph' ? text : `• ${text}`))
+    .join('\n');
   return (
     hasOnlySourceLiterals(replyText, sourceText) &&
     hasOnlySourceLetterCodes(replyText, sourceText) &&
-    sharesSourceWords(replyText, sourceText)
+    sharesSourceWords(replyText, sourceText) &&
+    keepsPolarity(listedReplyText, sourceText, polarityRules)
   );
 }

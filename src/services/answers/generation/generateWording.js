@@ -1,7 +1,9 @@
 import pTimeout from 'p-timeout';
 import { buildPrompt } from './buildPrompt.js';
 import { isReplySupported } from './checkReply.js';
+import { keepWarnings } from './keepWarnings.js';
 import { parseReply } from './parseReply.js';
+import { POLARITY_RULES } from './polarityRules.js';
 
 export const GENERATION_TIMEOUT_MILLISECONDS = 15_000;
 
@@ -28,12 +30,6 @@ function listCitations(pageNumbers, passage, chunks) {
   });
 }
 
-/** The model may leave out a safety warning, so the passage's warnings follow its wording unless it quotes them. */
-function appendWarnings(blocks, passage) {
-  const isQuoted = (warning) => blocks.some((block) => block.text.includes(warning.text));
-  return [...blocks, ...passage.blocks.filter((block) => block.type === 'warning' && !isQuoted(block))];
-}
-
 /**
  * Asks the system language model to word the first passage of `answer`. Returns
  * { generatedBlocks, generatedCitations }, or null if the manual's own words are to be shown.
@@ -42,15 +38,20 @@ function appendWarnings(blocks, passage) {
 export async function generateWording(context, questionText, answer) {
   if (answer.kind !== 'passage') return null;
   const [passage] = answer.passages;
+  // Without rules for its language, a reversed instruction could not be detected.
+  const polarityRules = POLARITY_RULES[passage.language];
+  if (!polarityRules) return null;
   // One manual only: a page number is then unambiguous, and two appliances' instructions are never merged.
   const manualChunks = answer.retrievedChunks.filter((chunk) => chunk.manualId === passage.manualId);
   const { prompt, chunks } = buildPrompt(questionText, manualChunks);
   if (chunks.length === 0) return null;
 
   const reply = parseReply(await requestReply(context, prompt));
-  if (!isReplySupported(reply, chunks)) return null;
+  // The heading and the warnings that are shown with the wording are the passage's.
+  const citesPassage = passage.citations.some(({ pageNumber }) => reply.pageNumbers.includes(pageNumber));
+  if (!citesPassage || !isReplySupported(reply, chunks, polarityRules)) return null;
   return {
-    generatedBlocks: appendWarnings(reply.blocks, passage),
+    generatedBlocks: keepWarnings(reply.blocks, passage.blocks, polarityRules),
     generatedCitations: listCitations(reply.pageNumbers, passage, chunks),
   };
 }

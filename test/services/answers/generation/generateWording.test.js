@@ -23,9 +23,9 @@ const CHUNKS = [
   createChunk(9, 'Rinse the kettle 3 times.'),
 ];
 
-function createAnswer({ kind = 'passage', retrievedChunks = CHUNKS, blocks = [] } = {}) {
+function createAnswer({ kind = 'passage', retrievedChunks = CHUNKS, blocks = [], language = 'en' } = {}) {
   const citations = [{ manualId: 'kettleManual', pageNumber: 7, box: BOX }];
-  return { kind, retrievedChunks, passages: [{ manualId: 'kettleManual', blocks, citations }] };
+  return { kind, retrievedChunks, passages: [{ manualId: 'kettleManual', language, blocks, citations }] };
 }
 
 function createGenerator(generateText, status = 'available') {
@@ -113,6 +113,8 @@ describe('the passage answer is kept', () => {
     ['is only a citation', '[p. 7]'],
     ['cites no page', 'Fill the kettle with vinegar.'],
     ['cites a page outside the chunks', 'Fill the kettle with vinegar. [p. 7, p. 8]'],
+    ['cites no page of the passage', 'Rinse the kettle 3 times. [p. 9]'],
+    ['adds a negation', 'Do not fill the kettle with vinegar. [p. 7]'],
     ['has another number', 'Leave the kettle for 45 min. [p. 7]'],
     ['has a number of a page that it does not cite', 'Fill the kettle 3 times. [p. 7]'],
     ['drops a decimal separator', 'Fill the kettle with 15 l of water. [p. 7]'],
@@ -145,6 +147,13 @@ describe('the model is not called', () => {
   test.each(['notFound', 'errorCode', 'codeSuggestion'])('for an answer of kind %s', async (kind) => {
     const textGenerator = createGenerator(async () => '');
     await generateWording({ textGenerator }, QUESTION, createAnswer({ kind }));
+
+    expect(textGenerator.generateText).not.toHaveBeenCalled();
+  });
+
+  test('for a language in which a reversed instruction cannot be detected', async () => {
+    const textGenerator = createGenerator(async () => '');
+    await generateWording({ textGenerator }, QUESTION, createAnswer({ language: 'pl' }));
 
     expect(textGenerator.generateText).not.toHaveBeenCalled();
   });
