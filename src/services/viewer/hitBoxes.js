@@ -1,3 +1,4 @@
+import { rotateBox, unrotateBox } from '../indexing/reading/boxes.js';
 import {
   collapseWhitespace,
   createSearchText,
@@ -41,14 +42,12 @@ function measureRange(lineText, startOffset, endOffset) {
 }
 
 function sliceLineBox(line, { start, end }, rotation) {
-  const { x, y, width, height } = line;
-  // Text that needs a turn of 90 degrees runs upwards, and text that needs 180 runs leftwards.
-  const runsBackwards = (rotation === 90 || rotation === 180) !== RIGHT_TO_LEFT_PATTERN.test(line.text);
-  const from = runsBackwards ? 1 - end : start;
-  const isVertical = rotation === 90 || rotation === 270;
-  return isVertical
-    ? { x, y: y + from * height, width, height: (end - start) * height }
-    : { x: x + from * width, y, width: (end - start) * width, height };
+  const { x, y, width, height } = rotateBox(line, rotation);
+  const left = RIGHT_TO_LEFT_PATTERN.test(line.text) ? 1 - end : start;
+  const length = end - start;
+  // The line's box is level with its middle, so the words of a tilted line lie above or below it.
+  const offsetY = (line.skew ?? 0) * (left + length / 2 - 0.5);
+  return unrotateBox({ x: x + left * width, y: y + offsetY, width: length * width, height }, rotation);
 }
 
 /** Returns, for each hit on the page in the order of searchManual, its boxes: one for each line it touches. */

@@ -29,6 +29,11 @@ test('measures a right-to-left line from its right edge', () => {
   expect(findBoxes('ابجدهوزح', 'اب')).toEqual([[expectBox({ x: 0.7, y: 0.2, width: 0.2, height: 0.4 })]]);
 });
 
+test('follows a tilted line', () => {
+  const [[box]] = findHitBoxes({ lines: [{ text: '12345678', ...LINE_BOX, skew: 0.08 }] }, '78');
+  expect(box.y).toBeCloseTo(0.23);
+});
+
 test('gives narrow letters less width than wide ones', () => {
   const [[box]] = findBoxes('iiiimmmm', 'iiii');
   expect(box.width).toBeCloseTo(0.16);

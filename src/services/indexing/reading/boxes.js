@@ -1,6 +1,6 @@
 const FRACTION_PRECISION = 1e4;
 
-const roundFraction = (value) => Math.round(value * FRACTION_PRECISION) / FRACTION_PRECISION;
+export const roundFraction = (value) => Math.round(value * FRACTION_PRECISION) / FRACTION_PRECISION;
 
 /** Returns the box of page fractions after the page is turned clockwise by `rotation` degrees. */
 export function rotateBox({ x, y, width, height }, rotation) {

@@ -1,5 +1,5 @@
 import { isCodeLine } from '../errorCodes/codeSyntax.js';
-import { rotateBox, rotateSize, unrotateBox } from './boxes.js';
+import { rotateBox, rotateSize, roundFraction, unrotateBox } from './boxes.js';
 import { countLineCharacters, isGarbledText, joinLineTexts } from './textQuality.js';
 
 // In multiples of the line's height. A wider gap separates table cells or columns.
@@ -8,6 +8,8 @@ const MIN_LINE_CONFIDENCE = 0.55;
 // Parts of drawings are read as one or two characters.
 const MAX_STRAY_LENGTH = 2;
 const MIN_STRAY_CONFIDENCE = 0.75;
+// In multiples of the line's height. Ascenders and descenders alone shift a word's centre by less.
+const MIN_SKEW = 0.3;
 const TABLE_BORDER_PATTERN = /^[|_\\]*$/;
 const UNSPACED_SCRIPT_GAP_PATTERN = /([\u3000-\u9fff]) (?=[\u3000-\u9fff])/g;
 
@@ -49,16 +51,29 @@ function splitAtWideGaps(words, uprightSize) {
   return runs;
 }
 
-/** The box has the tallest word's height around the words' mean centre; their union would grow with skew. */
+/** Returns how far the line descends over its `width`, judged by the centres of its first and last words. */
+function measureSkew(words, width) {
+  const [first, last] = [words[0], words[words.length - 1]];
+  const deltaX = last.x + last.width / 2 - (first.x + first.width / 2);
+  const deltaY = last.y + last.height / 2 - (first.y + first.height / 2);
+  return deltaX > 0 ? (deltaY / deltaX) * width : 0;
+}
+
+/**
+ * The box has the tallest word's height around the words' mean centre; their union would grow with skew.
+ * A tilted line also has `skew`, as a fraction of the upright page's height.
+ */
 function createLine(words, rotation) {
   const height = Math.max(...words.map((word) => word.height));
   const centerY = words.reduce((sum, word) => sum + word.y + word.height / 2, 0) / words.length;
   const x = Math.min(...words.map((word) => word.x));
   const width = Math.max(...words.map((word) => word.x + word.width)) - x;
   const text = words.map((word) => word.text).join(' ');
+  const skew = roundFraction(measureSkew(words, width));
   return {
     text: text.replace(UNSPACED_SCRIPT_GAP_PATTERN, '$1'),
     ...unrotateBox({ x, y: centerY - height / 2, width, height }, rotation),
+    ...(Math.abs(skew) >= MIN_SKEW * height ? { skew } : {}),
   };
 }
 

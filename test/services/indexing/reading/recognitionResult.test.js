@@ -16,6 +16,12 @@ test('gives a line its box in page fractions', () => {
   expect(lines).toEqual([{ text: 'Drain blocked', x: 0.1, y: 0.1, width: 0.19, height: 0.01 }]);
 });
 
+test('records how far a tilted line descends', () => {
+  const words = [createWord('Drain', 100), createWord('blocked', 200, { y: 210 })];
+
+  expect(createRecognitionResult(IMAGE_SIZE, [words]).lines[0].skew).toBe(0.0095);
+});
+
 test('splits a table row into cells, without the borders', () => {
   const words = [
     createWord('E5', 100),
