@@ -7,10 +7,10 @@ import { parseRatingPlate } from './ratingPlateParser.js';
 // A plate on the edge of a door is often photographed sideways.
 const ROTATIONS = [0, 90, 270, 180];
 
-function recognizeLines(context, uri, rotation) {
+function recognizePhoto(context, uri, rotation) {
   return withTemporaryFile(context, 'jpg', async (path) => {
     await convertImage(context, uri, path, { rotation });
-    return (await context.textRecognizer.recognizeText(path)).lines;
+    return context.textRecognizer.recognizeText(path);
   });
 }
 
@@ -18,11 +18,12 @@ function recognizeLines(context, uri, rotation) {
 export async function scanRatingPlate(context, uri) {
   const ownedBrands = (await listProducts(context)).map((product) => product.brand).filter(Boolean);
   const knownBrands = [...new Set([...ownedBrands, ...APPLIANCE_BRANDS])];
-  let brandOnlyLabel = null;
+  const label = { brand: null, model: null, serial: null };
+  // Each rotation is a fresh reading, which can supply a field that the earlier ones missed.
   for (const rotation of ROTATIONS) {
-    const label = parseRatingPlate(await recognizeLines(context, uri, rotation), knownBrands);
-    if (label.model || label.serial) return label;
-    if (label.brand) brandOnlyLabel ??= label;
+    const reading = parseRatingPlate(await recognizePhoto(context, uri, rotation), knownBrands);
+    for (const field of Object.keys(label)) label[field] ??= reading[field];
+    if (label.model && label.serial) break;
   }
-  return brandOnlyLabel;
+  return Object.values(label).some(Boolean) ? label : null;
 }

@@ -10,7 +10,7 @@ const LABELS = [
   },
   {
     field: null,
-    source: String.raw`made in|hergestellt in|fabriqu[ée] en|date|datum|baujahr|voltage|power|input|pnc|fd(?= ?\d{4}\b)`,
+    source: String.raw`made in|hergestellt in|fabriqu[ée] en|date|datum|baujahr|voltage|power|input|pnc|(?:prod|art|m)[ .-]+${NUMBER}|fd(?= ?\d{4}\b)`,
   },
   {
     field: 'serial',
@@ -20,14 +20,21 @@ const LABELS = [
   {
     field: 'serial',
     rank: 0,
-    source: String.raw`(?:serien|ser|fabrik(?:ations)?|fabr|s)[ .-]*${NUMBER}|s ?/ ?n|s\.n|sn(?= ?[:.#]| \d)`,
+    source: String.raw`(?:serien|ser|fabrik(?:ations)?|fabr|s)[ .-]*${NUMBER}|s ?/ ?n|s\.n`,
   },
+  // The slash of "S/N" is often read as I, l or 1.
+  { field: 'serial', rank: 0, source: String.raw`(?:s[il1|]?n|ser)(?= ?[:.#]| [a-z]{0,4}\d)` },
+  { field: 'serial', rank: 1, source: String.raw`z[ .-]+nr|^nr(?=[.:])` },
   {
     field: 'model',
     rank: 0,
-    source: String.raw`(?:mod[eè]le|modell?|mod(?=[ .:]))${NUMBER_SUFFIX}|e[ .-]+nr|m/n`,
+    source: String.raw`(?:mod[eè]le|modell?|mod(?=[ .:]))(?: name| code)?${NUMBER_SUFFIX}|e[ .-]+nr|m/n`,
   },
-  { field: 'model', rank: 1, source: String.raw`r[ée]f[ée]rence|r[ée]f(?=[.:])|type?${NUMBER_SUFFIX}` },
+  {
+    field: 'model',
+    rank: 1,
+    source: String.raw`r[ée]f(?:[ée]rence|(?=[.:]))(?:[ .]+commerciale)?|type?${NUMBER_SUFFIX}`,
+  },
   {
     field: 'brand',
     rank: 0,
@@ -41,7 +48,7 @@ const LABEL_PATTERN = new RegExp(
   'gi',
 );
 
-/** Returns each label in `text` as { field, rank, valueText }, where valueText runs up to the next label. */
+/** Returns each label in `text` as { field, rank, valueText, endsLine }, where valueText runs up to the next label. */
 export function findLabels(text) {
   const matches = [...text.matchAll(LABEL_PATTERN)];
   return matches.map((match, index) => {

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
+import { unrotateBox } from '../../../src/services/indexing/reading/boxes.js';
 import { parseRatingPlate } from '../../../src/services/products/ratingPlateParser.js';
 
 /** Lays out `text` with one row per '\n' and one column per '\t'. */
-function parsePlate(text, knownBrands = []) {
-  const lines = text.split('\n').flatMap((row, rowIndex) =>
+function createLines(text) {
+  return text.split('\n').flatMap((row, rowIndex) =>
     row.split('\t').map((cell, columnIndex) => ({
       text: cell,
       x: columnIndex * 0.4,
@@ -12,7 +13,10 @@ function parsePlate(text, knownBrands = []) {
       height: 0.06,
     })),
   );
-  return parseRatingPlate(lines, knownBrands);
+}
+
+function parsePlate(text, knownBrands = []) {
+  return parseRatingPlate({ lines: createLines(text) }, knownBrands);
 }
 
 test.each([
@@ -28,6 +32,9 @@ test.each([
   ['Model: DW-640 220-240V~ 50Hz', 'DW-640'],
   ['Model DW-640 Dishwasher', 'DW-640'],
   ['Type: 911-A\nModel: DW-640', 'DW-640'],
+  ['Réf. commerciale : LV6355X', 'LV6355X'],
+  ['MODEL CODE\tWM90T/S1', 'WM90T/S1'],
+  ['MODEL NAME / MODELE\nKF72PZ', 'KF72PZ'],
   ['Model\tDW-640', 'DW-640'],
   ['Model:\nDW-640', 'DW-640'],
 ])('reads the model from %j', (text, expectedModel) => {
@@ -38,6 +45,9 @@ test.each([
   ['Serial No: 4471 208 935', '4471 208 935'],
   ['S/N:AB123456', 'AB123456'],
   ['SN 20481177', '20481177'],
+  ['SIN: 40215 S21', '40215 S21'],
+  ['SER K81234567', 'K81234567'],
+  ['M.-Nr. 10992340\nNr.: 64/123456789', '64/123456789'],
   ['Ser. No. 00912-77', '00912-77'],
   ['Seriennummer: 5566778', '5566778'],
   ['Fabr.-Nr. 12/345678', '12/345678'],
@@ -59,6 +69,31 @@ test('reads values under a row of labels', () => {
   });
 });
 
+test('pairs labels with values on a plate that was recognized sideways', () => {
+  const lines = createLines('Model\tDW-640\nSerial\t12345678').map((line) => ({
+    ...line,
+    ...unrotateBox(line, 90),
+  }));
+  expect(parseRatingPlate({ lines, rotation: 90 }, [])).toMatchObject({
+    model: 'DW-640',
+    serial: '12345678',
+  });
+});
+
+test('pairs labels with values on a tilted plate', () => {
+  const slope = -0.25;
+  const lines = createLines('Model No.\tDW 640\nSerial No.\t1234 5678').map((line) => ({
+    ...line,
+    y: line.y + slope * line.x,
+    skew: slope * line.width,
+  }));
+  expect(parseRatingPlate({ lines }, [])).toMatchObject({ model: 'DW 640', serial: '1234 5678' });
+});
+
+test.each(['DelMonta', 'DEL MONTA', 'D E L M O N T A'])('recognizes a known brand in the logo %j', (text) => {
+  expect(parsePlate(text, ["Del'Monta"]).brand).toBe("Del'Monta");
+});
+
 test('reads a labelled brand', () => {
   expect(parsePlate('Marque : Norda').brand).toBe('Norda');
 });
@@ -74,6 +109,8 @@ test.each([
   'Model:\n220-240 V',
   'Eco mode 50',
   'Fordable',
+  'Prod. Nr. 914 550 412',
+  'SIN CFC 220',
   '',
 ])('proposes nothing for %j', (text) => {
   expect(parsePlate(text, ['Ford', '松下'])).toEqual({ brand: null, model: null, serial: null });
