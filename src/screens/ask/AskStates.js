@@ -78,7 +78,7 @@ export function NoManualsState({ product, products, manuals, isCompact }) {
   );
 }
 
-function ReadingProgress({ manualId, title }) {
+function ReadingCard({ manualId, title }) {
   const { data: manual } = useServiceQuery(getManual, [manualId], { topics: ['manuals'] });
   return (
     <Card style={styles.progress}>
@@ -94,16 +94,14 @@ function ReadingProgress({ manualId, title }) {
 export function ReadingState({ manual, isCompact }) {
   const { t } = useTranslation('ask');
   if (isCompact)
-    return (
-      <ReadingProgress manualId={manual.id} title={t('reading.compact', { name: manual.productName })} />
-    );
+    return <ReadingCard manualId={manual.id} title={t('reading.compact', { name: manual.productName })} />;
   return (
     <StateView
       icon="book-open-page-variant-outline"
       title={t('reading.title')}
       message={t('reading.message')}
     >
-      <ReadingProgress manualId={manual.id} title={joinDetails(manual.title, manual.productName)} />
+      <ReadingCard manualId={manual.id} title={joinDetails(manual.title, manual.productName)} />
     </StateView>
   );
 }
