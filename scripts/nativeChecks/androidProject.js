@@ -1,7 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import configPlugins from 'expo/config-plugins.js';
-import { compareLists, compareValues } from './comparisons.js';
+import { checkIncludes, compareLists, compareValues } from './comparisons.js';
 
 const { Manifest, Properties } = configPlugins.AndroidConfig;
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
@@ -31,7 +31,6 @@ const EXPECTED_GRADLE_PROPERTIES = {
   'android.minSdkVersion': '26',
   'android.packagingOptions.pickFirsts': '**/libc++_shared.so',
 };
-const BUNDLED_OCR_SETTING = 'ocrUseBundled = true';
 
 const getName = (element) => element.$['android:name'];
 const isRemoved = (element) => element.$['tools:node'] === 'remove';
@@ -58,6 +57,10 @@ function readLibraryManifests(linkedPackages) {
   return Promise.all(paths.map((path) => Manifest.readAndroidManifestAsync(path)));
 }
 
+function findMainActivity(androidDirectory) {
+  return readdirSync(androidDirectory, { recursive: true }).find((path) => path.endsWith('MainActivity.kt'));
+}
+
 export async function checkAndroidProject(androidDirectory, linkedPackages) {
   const readText = (path) => readFileSync(join(androidDirectory, path), 'utf8');
   const appManifest = await Manifest.readAndroidManifestAsync(join(androidDirectory, 'app', MANIFEST_PATH));
@@ -77,8 +80,11 @@ export async function checkAndroidProject(androidDirectory, linkedPackages) {
     ...compareValues('meta-data', metadata, EXPECTED_METADATA),
     ...compareLists('removed services', removedServices, EXPECTED_REMOVED_SERVICES),
     ...compareValues('gradle.properties', gradleProperties, EXPECTED_GRADLE_PROPERTIES),
-    ...(readText('build.gradle').includes(BUNDLED_OCR_SETTING)
-      ? []
-      : [`build.gradle: missing ${BUNDLED_OCR_SETTING}`]),
+    ...checkIncludes('build.gradle', readText('build.gradle'), 'ocrUseBundled = true'),
+    ...checkIncludes(
+      'MainActivity.kt',
+      readText(findMainActivity(androidDirectory)),
+      'forceRTL(this, isArabic)',
+    ),
   ];
 }

@@ -12,6 +12,11 @@ export function compareLists(subject, actualItems, expectedItems) {
   ];
 }
 
+/** Returns one problem if `text` lacks `expectedPart`. */
+export function checkIncludes(subject, text, expectedPart) {
+  return text.includes(expectedPart) ? [] : [`${subject}: missing ${expectedPart}`];
+}
+
 /** Returns one problem for each key of `expectedValues` that has another value in `actualValues`. */
 export function compareValues(subject, actualValues, expectedValues) {
   return Object.entries(expectedValues)

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import plist from '@expo/plist';
-import { compareLists, compareValues } from './comparisons.js';
+import { checkIncludes, compareLists, compareValues } from './comparisons.js';
 
 const TRANSLATED_PERMISSION_KEYS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
 // expo-dev-client adds this key, and a build phase that removes it from release builds.
@@ -10,7 +10,7 @@ const PERMISSION_KEY_PATTERN = /NS\w+UsageDescription/g;
 
 const EXPECTED_INFO_VALUES = {
   CFBundleLocalizations: ['en', 'ar'],
-  ExpoLocalization_supportsRTL: true,
+  ExpoLocalization_supportsRTL: undefined,
   NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
   UIBackgroundModes: undefined,
   UIFileSharingEnabled: undefined,
@@ -38,5 +38,6 @@ export function checkIosProject(iosDirectory) {
     ),
     ...compareLists('entitlements', Object.keys(readPlist('Dogear.entitlements')), []),
     ...compareValues('Expo.plist', readPlist('Supporting/Expo.plist'), { EXUpdatesEnabled: false }),
+    ...checkIncludes('AppDelegate.swift', readText('AppDelegate.swift'), 'forceRTL(isArabic)'),
   ];
 }
