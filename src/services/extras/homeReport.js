@@ -1,6 +1,7 @@
 import { encodeBase64 } from '../../pdf/base64.js';
 import { getToday } from '../dates.js';
 import { getLibraryFileUri } from '../library/libraryFiles.js';
+import { resolveLibraryPath } from '../library/paths.js';
 import { convertImage } from '../manuals/images.js';
 import { withTemporaryFile } from '../manuals/temporaryFile.js';
 import { listCompletionDates, listProductReminders } from '../reminders/reminders.js';
@@ -14,8 +15,9 @@ export const DEFAULT_REPORT_CONTENTS = { photos: true, maintenance: true, notes:
 const PHOTO_DIMENSION = 360;
 const MAX_LISTED_COMPLETIONS = 12;
 
-/** Returns the photo as a data URI, because the iOS print view cannot load a file. */
-function readPhotoUri(context, photoPath) {
+/** Returns the photo as a data URI, because the iOS print view cannot load a file, or null if the file is missing. */
+async function readPhotoUri(context, photoPath) {
+  if ((await context.fileStore.getFileSize(resolveLibraryPath(context, photoPath))) === null) return null;
   return withTemporaryFile(context, 'jpg', async (path) => {
     await convertImage(context, await getLibraryFileUri(context, photoPath), path, {
       maxDimension: PHOTO_DIMENSION,

@@ -1,6 +1,7 @@
 import { createExtraDocument } from '../../../src/services/extras/extraDocuments.js';
 import { buildHomeReport } from '../../../src/services/extras/homeReport.js';
 import { purchaseExtra } from '../../../src/services/extras/purchases.js';
+import { FILES_DIRECTORY, resolveLibraryPath } from '../../../src/services/library/paths.js';
 import { addProduct } from '../../../src/services/products/products.js';
 import { markReminderDone } from '../../../src/services/reminders/reminderActions.js';
 import { addProductPhoto, createDocumentOptions, printExtra } from '../../support/extraFixtures.js';
@@ -73,6 +74,12 @@ describe('the printed report', () => {
   test('embeds the photo', async () => {
     await addProductPhoto(context, (await addWarrantyProduct(context)).id);
     expect(await printReport()).toContain('src="data:image/jpeg;base64,/9j/');
+  });
+
+  test('lists a product whose photo file is missing', async () => {
+    await addProductPhoto(context, (await addProduct(context, { name: 'Kettle' })).id);
+    await context.fileStore.deleteDirectory(resolveLibraryPath(context, FILES_DIRECTORY));
+    expect(await printReport()).toContain('Kettle');
   });
 
   test('omits photos and maintenance on request', async () => {
