@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/common/Card.js';
 import { ListRow } from '../../components/common/ListRow.js';
+import { SegmentedControl } from '../../components/common/SegmentedControl.js';
 import { Toggle } from '../../components/common/Toggle.js';
 import { PAPER_SIZES } from '../../services/extras/documents/documentShell.js';
-import { SegmentedControl } from '../../components/common/SegmentedControl.js';
 
 const CONTENT_ICONS = { photos: 'image-outline', maintenance: 'wrench-outline', notes: 'note-text-outline' };
 

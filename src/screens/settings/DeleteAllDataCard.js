@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/common/Card.js';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet.js';
-import { playSuccessHaptic } from '../../components/common/feedback.js';
+import { showSuccessToast } from '../../components/common/feedback.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Notice } from '../../components/common/Notice.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
@@ -15,7 +15,7 @@ export function DeleteAllDataCard() {
 
   async function confirmDeletion() {
     await deleteAllData(context);
-    playSuccessHaptic();
+    showSuccessToast(t('deleteAll.done'));
   }
 
   return (

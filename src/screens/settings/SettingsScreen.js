@@ -4,6 +4,7 @@ import { RowCard } from '../../components/common/Card.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Screen } from '../../components/common/Screen.js';
 import { TabHeader } from '../../components/common/ScreenHeader.js';
+import { SegmentedControl } from '../../components/common/SegmentedControl.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -14,7 +15,6 @@ import { BackupPassphraseRow } from '../backup/BackupPassphraseRow.js';
 import { NotificationSettingsRow } from '../reminders/NotificationSettingsRow.js';
 import { TranslationSettingsRow } from '../translation/TranslationSettingsRow.js';
 import { DeleteAllDataCard } from './DeleteAllDataCard.js';
-import { SegmentedControl } from '../../components/common/SegmentedControl.js';
 import { StorageCard } from './StorageCard.js';
 
 const APPEARANCES = ['system', 'light', 'dark'];

@@ -1,7 +1,7 @@
 import { getSettings, updateSettings } from '../settings/settings.js';
 import { listOpenReminders } from './reminders.js';
 
-const PROMPT_ANSWERED_KEY = 'notificationPromptAnswered';
+export const PROMPT_ANSWERED_KEY = 'notificationPromptAnswered';
 
 /** Returns 'granted', 'undetermined' or 'denied' (the system's permission), or 'disabled' (the app's switch). */
 export async function getNotificationStatus(context) {

@@ -1,9 +1,11 @@
 import { deleteBackupKey } from '../backup/backupKey.js';
 import { activateLibrary } from '../library/activeLibrary.js';
+import { PROMPT_ANSWERED_KEY } from '../reminders/notificationPermission.js';
+import { DECLINED_PACKS_KEY } from '../translation/languagePacks.js';
 import { DEFAULT_SETTINGS, updateSettings } from './settings.js';
 
 // The user's answers to one-time questions. Purchases have their own key, which stays.
-const PREFERENCE_KEYS = ['notificationPromptAnswered', 'declinedLanguagePacks'];
+const PREFERENCE_KEYS = [PROMPT_ANSWERED_KEY, DECLINED_PACKS_KEY];
 
 /**
  * Deletes everything except purchases and language packs. Activating an empty library comes last and is one write:

@@ -3,7 +3,7 @@ import { PACK_DOWNLOAD_TIMED_OUT } from './packErrors.js';
 /** Google's figure for one ML Kit language model. The library reports no size. */
 export const PACK_SIZE_MEGABYTES = 30;
 
-const DECLINED_PACKS_KEY = 'declinedLanguagePacks';
+export const DECLINED_PACKS_KEY = 'declinedLanguagePacks';
 
 // A download outlives the screen that started it, so its state is held for each translator, by language.
 const downloadStatesByTranslator = new WeakMap();

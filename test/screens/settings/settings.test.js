@@ -84,6 +84,13 @@ describe('Delete all data', () => {
     expect(await selectRows('SELECT name FROM products')).toEqual([{ name: 'Zorblat oven' }]);
   });
 
+  test('confirms the deletion', async () => {
+    await openSettings();
+    await pressControl('Delete all data');
+    await pressControl('Delete everything');
+    expect(await screen.findByText('All data deleted')).toBeOnTheScreen();
+  });
+
   test('returns to Home with nothing left on disk', async () => {
     const { adapters } = await openSettings();
     await pressControl('Delete all data');
