@@ -3,7 +3,7 @@ import { jest } from '@jest/globals';
 import { createNodeManualAdapters } from '../../scripts/adapters/manualAdapters.js';
 import { selectManualPage } from '../../src/database/manualPages.js';
 import { shareManual } from '../../src/services/manuals/manuals.js';
-import { ENGLISH_PAGE, SECOND_ENGLISH_PAGE } from '../fixtures/pageTexts.js';
+import { ENGLISH_PAGE, SECOND_ENGLISH_PAGE, THIRD_ENGLISH_PAGE } from '../fixtures/pageTexts.js';
 import { createPdf, drawPhoto } from '../fixtures/pdfFiles.js';
 import { addTeardownTask } from '../support/teardown.js';
 import {
@@ -86,6 +86,23 @@ describe('with real OCR', () => {
     const bytes = await createPdf([{ text: ENGLISH_PAGE }, { photo: drawPhoto(SECOND_ENGLISH_PAGE) }]);
 
     expect(await readTexts(bytes)).toEqual([ENGLISH_PAGE, SECOND_ENGLISH_PAGE]);
+  });
+
+  describe('a picture under a full text layer', () => {
+    const text = Array(5).fill(THIRD_ENGLISH_PAGE).join('\n');
+    const photoBox = { x: 42, y: 0, width: 180, height: 90 };
+
+    test('has its text read', async () => {
+      const bytes = await createPdf([{ text, photo: drawPhoto(SECOND_ENGLISH_PAGE), photoBox }]);
+
+      expect(await readTexts(bytes)).toEqual([`${text}\n${SECOND_ENGLISH_PAGE}`]);
+    });
+
+    test('adds nothing if it has only a label', async () => {
+      const bytes = await createPdf([{ text, photo: drawPhoto('Spray arm'), photoBox }]);
+
+      expect(await readTexts(bytes)).toEqual([text]);
+    });
   });
 
   test.each([

@@ -2,6 +2,7 @@ import { resolveLibraryPath } from '../../library/paths.js';
 import { PAGE_IMAGE_DIMENSION } from '../../manuals/images.js';
 import { withTemporaryFile } from '../../manuals/temporaryFile.js';
 import { countLetters, detectLanguage, UNDETERMINED_LANGUAGE } from '../detectLanguage.js';
+import { hasLargeImage } from './largeImages.js';
 import { mergeLayouts } from './mergeLayouts.js';
 import { createPageRecognizer } from './pageRecognizer.js';
 import { createRecognitionPolicy } from './recognitionPolicy.js';
@@ -15,6 +16,8 @@ const MIN_WRITING_LENGTH = 80;
 const MIN_LANGUAGELESS_CONFIDENCE = 0.6;
 // A shorter text layer may be a scanner's stamp, which says nothing about the scan's rotation.
 const MIN_BODY_LETTER_COUNT = 80;
+// A picture that adds fewer letters is an illustration, whose labels and misread strokes are left out.
+const MIN_PICTURE_LETTER_COUNT = 60;
 
 const DAMAGED_PAGE = {
   layout: { width: 1, height: 1, lines: [] },
@@ -62,8 +65,11 @@ function createTextLayerPage({ layout, language }) {
 }
 
 function createPdfPageReader(context, pdfPath, recognizePage) {
-  const { pdfReader } = context;
-  const policy = createRecognitionPolicy((pageNumber) => pdfReader.measurePageGraphics(pdfPath, pageNumber));
+  const { fileStore, pdfReader } = context;
+  const policy = createRecognitionPolicy({
+    measurePageGraphics: (pageNumber) => pdfReader.measurePageGraphics(pdfPath, pageNumber),
+    hasLargeImage: () => hasLargeImage(fileStore, pdfPath),
+  });
 
   function recognizePdfPage(pageNumber, { letterCount, layout }) {
     const knownRotation = letterCount >= MIN_BODY_LETTER_COUNT ? (layout.rotation ?? 0) : null;
@@ -83,8 +89,10 @@ function createPdfPageReader(context, pdfPath, recognizePage) {
 
       const reading = await recognizePdfPage(pageNumber, textLayer);
       const page = createRecognizedPage(mergeLayouts(textLayer, reading), reading);
-      policy.recordRecognition(reason, countLetters(page.text) - textLayer.letterCount);
-      return page;
+      const addedLetterCount = countLetters(page.text) - textLayer.letterCount;
+      policy.recordRecognition(reason, addedLetterCount);
+      const isIllustration = reason === 'picture' && addedLetterCount < MIN_PICTURE_LETTER_COUNT;
+      return isIllustration ? { ...layerPage, isRecognized: true } : page;
     } catch (error) {
       if (error.code === 'PDF_PAGE_DAMAGED') return { ...layerPage, isHardToRead: true };
       throw error;

@@ -18,6 +18,8 @@ const MIN_SCRAMBLED_LETTER_COUNT = 150;
 // A page with little text, or with a tall area free of text, may show more than its text layer holds.
 const MAX_SPARSE_LETTER_COUNT = 400;
 const MIN_TEXTLESS_HEIGHT = 0.4;
+// A scanned table or a picture of text leaves at least this share of the page free of text.
+const MIN_PICTURE_AREA = 0.15;
 const MAX_EMPTY_LETTER_COUNT = 20;
 const WORD_CHARACTER_PATTERN = /[\dA-Za-z\u00c0-\ud7af]/;
 
@@ -53,9 +55,8 @@ function separateGarbledLines(lines) {
   return { readableLines: cleanLines(lines.filter((line) => !garbledLines.includes(line))), garbledLines };
 }
 
-/** Returns the height of the tallest band that no line crosses, as a fraction of the upright page. */
-function measureTextlessHeight(lines, rotation) {
-  const boxes = lines.map((line) => rotateBox(line, rotation)).sort((first, second) => first.y - second.y);
+/** Returns the height of the tallest band that none of `boxes`, which are sorted by y, crosses. */
+function measureTextlessHeight(boxes) {
   let bottom = 0;
   let tallestHeight = 0;
   for (const box of boxes) {
@@ -65,12 +66,24 @@ function measureTextlessHeight(lines, rotation) {
   return Math.max(tallestHeight, 1 - bottom);
 }
 
+/** Returns the largest share of the page that is free of text, across its width or in one of two columns. */
+function measureTextlessArea(boxes) {
+  const columns = [boxes.filter((box) => box.x < 0.5), boxes.filter((box) => box.x + box.width > 0.5)];
+  return Math.max(
+    measureTextlessHeight(boxes),
+    ...columns.map((column) => measureTextlessHeight(column) / 2),
+  );
+}
+
 /** Sorts a PDF page's text layer into readable and garbled lines, and says whether it can be trusted. */
 export function assessTextLayer(layout) {
   const { readableLines, garbledLines } = separateGarbledLines(repairEncoding(layout.lines));
   const text = joinLineTexts(readableLines);
   const language = detectLanguage(text);
   const letterCount = countLetters(text);
+  const boxes = readableLines
+    .map((line) => rotateBox(line, layout.rotation ?? 0))
+    .sort((first, second) => first.y - second.y);
   return {
     layout: { ...layout, lines: readableLines },
     garbledLines,
@@ -79,7 +92,7 @@ export function assessTextLayer(layout) {
     isEmpty: letterCount <= MAX_EMPTY_LETTER_COUNT,
     mayBeScrambled: language === UNDETERMINED_LANGUAGE && letterCount >= MIN_SCRAMBLED_LETTER_COUNT,
     mayBePartial:
-      letterCount <= MAX_SPARSE_LETTER_COUNT ||
-      measureTextlessHeight(readableLines, layout.rotation ?? 0) >= MIN_TEXTLESS_HEIGHT,
+      letterCount <= MAX_SPARSE_LETTER_COUNT || measureTextlessHeight(boxes) >= MIN_TEXTLESS_HEIGHT,
+    hasSpaceForPicture: measureTextlessArea(boxes) >= MIN_PICTURE_AREA,
   };
 }

@@ -1,18 +1,37 @@
 import { createRecognitionPolicy } from '../../../../src/services/indexing/reading/recognitionPolicy.js';
 
 const FULL_LAYER = { garbledLines: [], letterCount: 1500, isEmpty: false, mayBePartial: false };
-const SPARSE_LAYER = { ...FULL_LAYER, letterCount: 200, mayBePartial: true };
+const LAYER_WITH_GAP = { ...FULL_LAYER, hasSpaceForPicture: true };
+const SPARSE_LAYER = { ...LAYER_WITH_GAP, letterCount: 200, mayBePartial: true };
 
-const createPolicy = (graphics) =>
-  createRecognitionPolicy(async () => ({ imageCoverage: 0, outlineGlyphCount: 0, ...graphics }));
+function createPolicy(graphics, { hasLargeImage = false } = {}) {
+  return createRecognitionPolicy({
+    measurePageGraphics: async () => ({ imageCoverage: 0, outlineGlyphCount: 0, ...graphics }),
+    hasLargeImage: async () => hasLargeImage,
+  });
+}
 
 test.each([
-  ['a small picture', { imageCoverage: 0.1 }, null],
+  ['a logo', { imageCoverage: 0.05 }, null],
   ['a half-page image', { imageCoverage: 0.5 }, 'scanned'],
   ['a few icons', { outlineGlyphCount: 60 }, null],
   ['more outlines than letters', { outlineGlyphCount: 900 }, 'outlined'],
 ])('decides on a sparse page with %s', async (_description, graphics, expectedReason) => {
   expect(await createPolicy(graphics).findRecognitionReason(1, SPARSE_LAYER)).toBe(expectedReason);
+});
+
+test.each([
+  ['a picture', { imageCoverage: 0.2 }, 'picture'],
+  ['a background image', { imageCoverage: 1 }, null],
+  ['a drawing', { outlineGlyphCount: 2000 }, null],
+])('decides on a full page that has a gap and %s', async (_description, graphics, expectedReason) => {
+  const policy = createPolicy(graphics, { hasLargeImage: true });
+
+  expect(await policy.findRecognitionReason(1, LAYER_WITH_GAP)).toBe(expectedReason);
+});
+
+test('does not measure a full page of a PDF that has no large image', async () => {
+  expect(await createPolicy({ imageCoverage: 0.2 }).findRecognitionReason(1, LAYER_WITH_GAP)).toBeNull();
 });
 
 test.each([
