@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Pill } from '../../components/common/Pill.js';
 import { Screen } from '../../components/common/Screen.js';
@@ -12,14 +12,19 @@ import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
 import { EmptyHome } from './EmptyHome.js';
 import { ProductList } from './ProductList.js';
 
+// On a narrower screen, or with larger text, the pill would wrap under the title.
+const MIN_WIDTH_FOR_PILL = 360;
+
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('products');
   const palette = usePalette();
   const query = useServiceQuery(listProducts, [], { topics: ['products'] });
   const hasProducts = query.data?.length > 0;
+  const { width, fontScale } = useWindowDimensions();
+  const hasPill = hasProducts && width / fontScale >= MIN_WIDTH_FOR_PILL;
   const header = (
     <TabHeader title={t('home.title')}>
-      {hasProducts && <Pill label={t('home.onThisPhone')} icon="shield-check" tone="success" />}
+      {hasPill && <Pill label={t('home.onThisPhone')} icon="shield-check" tone="success" />}
     </TabHeader>
   );
 

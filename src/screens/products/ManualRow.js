@@ -17,7 +17,7 @@ import { useLanguageName } from '../translation/useLanguageName.js';
 
 const STATUS_TONES = { ready: 'success', failed: 'error' };
 
-export function ManualRow({ manual, onRemove }) {
+export function ManualRow({ manual, onDelete }) {
   const { t } = useTranslation('products');
   const context = useServiceContext();
   const navigation = useNavigation();
@@ -50,7 +50,7 @@ export function ManualRow({ manual, onRemove }) {
           />
           <ButtonRow>
             <Button label={t('manuals.rescan')} icon="refresh" isCompact onPress={rescan.run} />
-            <Button label={t('manuals.remove')} variant="secondary" isCompact onPress={onRemove} />
+            <Button label={t('actions.delete')} variant="secondary" isCompact onPress={onDelete} />
           </ButtonRow>
         </View>
       )}

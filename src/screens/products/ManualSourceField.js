@@ -7,11 +7,11 @@ import { Notice } from '../../components/common/Notice.js';
 import { StyledText } from '../../components/common/StyledText.js';
 import { Touchable } from '../../components/common/Touchable.js';
 import { usePalette } from '../../context/PaletteContext.js';
-import { useServiceContext } from '../../context/ServiceContext.js';
-import { useAction } from '../../hooks/useAction.js';
+import { joinDetails } from '../../locales/formatters.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
+import { FileCheckNotice } from './FileCheckNotice.js';
 import { LinkField } from './LinkField.js';
-import { MANUAL_SOURCE_ICONS, pickAnyFile } from './manualSources.js';
+import { MANUAL_SOURCE_ICONS } from './manualSources.js';
 
 const SOURCE_ICONS = { ...MANUAL_SOURCE_ICONS, skip: 'debug-step-over' };
 
@@ -37,17 +37,22 @@ function SourceOption({ source, isSelected, onPress }) {
   );
 }
 
-/** Edits the form's `manual` value: { source, file, link }. The manual is added when the product is saved. */
-export function ManualSourceField({ control }) {
+/**
+ * Edits the form's `manual` value: { source, preparedFile, link }. The manual is added when the product is
+ * saved. `fileCheck` is the useFileCheck result that fills `preparedFile`.
+ */
+export function ManualSourceField({ control, fileCheck }) {
   const { t } = useTranslation('products');
-  const context = useServiceContext();
-  const { field, fieldState } = useController({ control, name: 'manual' });
-  const manual = field.value;
+  const {
+    field: { ref, value: manual, onChange },
+    fieldState,
+  } = useController({ control, name: 'manual' });
 
-  const selection = useAction(async (source) => {
-    const file = source === 'file' ? await pickAnyFile(context) : null;
-    if (source !== 'file' || file) field.onChange({ ...manual, source, file });
-  });
+  function selectSource(source) {
+    fileCheck.clearError();
+    if (source === 'file') fileCheck.pickFile();
+    else onChange({ ...manual, source });
+  }
 
   return (
     <>
@@ -58,20 +63,29 @@ export function ManualSourceField({ control }) {
               key={source}
               source={source}
               isSelected={manual.source === source}
-              onPress={() => selection.run(source)}
+              onPress={() => selectSource(source)}
             />
           ))}
         </View>
       </Field>
-      {manual.source === 'file' && (
-        <Notice icon="paperclip" title={manual.file.name} message={t('sources.fileHint')} />
+      <FileCheckNotice fileCheck={fileCheck} />
+      {manual.source === 'file' && !fileCheck.isChecking && (
+        <Notice
+          icon="paperclip"
+          title={manual.preparedFile.name}
+          message={joinDetails(
+            t('manuals.pageCount', { count: manual.preparedFile.pageCount }),
+            t('sources.fileHint'),
+          )}
+        />
       )}
       {manual.source === 'link' && (
         <LinkField
+          ref={ref}
           autoFocus
           value={manual.link}
           error={fieldState.error?.message}
-          onChangeText={(link) => field.onChange({ ...manual, link })}
+          onChangeText={(link) => onChange({ ...manual, link })}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { ActionSheet } from '../../components/common/ActionSheet.js';
 import { Button } from '../../components/common/Button.js';
 import { Card, RowCard } from '../../components/common/Card.js';
@@ -16,9 +16,11 @@ import { listErrorCodes } from '../../services/answers/errorCodeAnswer.js';
 import { importManualFile } from '../../services/manuals/importManualFile.js';
 import { deleteManual, listProductManuals } from '../../services/manuals/manuals.js';
 import { createManualSearchUrl } from '../../services/products/manualSearchUrl.js';
+import { FileCheckNotice } from './FileCheckNotice.js';
 import { LinkSheet } from './LinkSheet.js';
 import { ManualRow } from './ManualRow.js';
-import { MANUAL_SOURCE_ICONS, pickAnyFile } from './manualSources.js';
+import { MANUAL_SOURCE_ICONS } from './manualSources.js';
+import { useFileCheck } from './useFileCheck.js';
 
 function NoManualCard({ product }) {
   const { t } = useTranslation('products');
@@ -26,7 +28,7 @@ function NoManualCard({ product }) {
     Linking.openURL(createManualSearchUrl(product, t('manuals.searchKeywords'))),
   );
   return (
-    <Card style={{ paddingTop: 2, gap: 2 }}>
+    <Card style={styles.noManualCard}>
       <ListRow
         icon="book-search-outline"
         title={t('manuals.emptyTitle')}
@@ -51,33 +53,33 @@ export function ManualsSection({ product }) {
   const { data: manuals } = useServiceQuery(listProductManuals, [productId], { topics: ['manuals'] });
   const { data: codes = [] } = useServiceQuery(listErrorCodes, [productId], { topics: ['index', 'manuals'] });
   const [openSheet, setOpenSheet] = useState(null);
-  const [removedManualId, setRemovedManualId] = useState(null);
+  const [manualIdToDelete, setManualIdToDelete] = useState(null);
 
-  async function importFile() {
-    const file = await pickAnyFile(context);
-    if (!file) return;
+  const fileCheck = useFileCheck(async (file) => {
     await importManualFile(context, { productId, file });
     playSuccessHaptic();
+  });
+
+  function openSources() {
+    fileCheck.clearError();
+    setOpenSheet('sources');
   }
 
   const sourceHandlers = {
     photos: () => navigation.navigate('PageCapture', { productId }),
-    file: importFile,
+    file: fileCheck.pickFile,
     link: () => setOpenSheet('link'),
   };
 
   return (
     <>
-      <SectionHeader
-        title={t('manuals.title')}
-        addLabel={t('manuals.add')}
-        onAdd={() => setOpenSheet('sources')}
-      />
+      <SectionHeader title={t('manuals.title')} addLabel={t('manuals.add')} onAdd={openSources} />
+      <FileCheckNotice fileCheck={fileCheck} />
       {manuals?.length === 0 && <NoManualCard product={product} />}
       {manuals?.length > 0 && (
         <RowCard>
           {manuals.map((manual) => (
-            <ManualRow key={manual.id} manual={manual} onRemove={() => setRemovedManualId(manual.id)} />
+            <ManualRow key={manual.id} manual={manual} onDelete={() => setManualIdToDelete(manual.id)} />
           ))}
           {codes.length > 0 && (
             <ListRow
@@ -102,15 +104,19 @@ export function ManualsSection({ product }) {
       />
       <LinkSheet productId={productId} isVisible={openSheet === 'link'} onClose={() => setOpenSheet(null)} />
       <ConfirmSheet
-        isVisible={removedManualId !== null}
+        isVisible={manualIdToDelete !== null}
         icon="trash-can-outline"
-        title={t('manuals.removeTitle')}
-        message={t('manuals.removeMessage')}
+        title={t('manuals.deleteTitle')}
+        message={t('manuals.deleteMessage')}
         confirmLabel={t('actions.delete')}
         isDestructive
-        onConfirm={() => deleteManual(context, removedManualId)}
-        onClose={() => setRemovedManualId(null)}
+        onConfirm={() => deleteManual(context, manualIdToDelete)}
+        onClose={() => setManualIdToDelete(null)}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  noManualCard: { paddingTop: 2, gap: 2 },
+});

@@ -18,8 +18,12 @@ import { ReceiptsSection } from './ReceiptsSection.js';
 export function ProductDetailScreen({ route, navigation }) {
   const { t } = useTranslation('products');
   const { productId } = route.params;
-  const query = useServiceQuery(getProduct, [productId], { topics: ['products'] });
   const [openSheet, setOpenSheet] = useState(null);
+  const query = useServiceQuery(getProduct, [productId], {
+    topics: ['products'],
+    // The product stays on screen from its deletion until the page has closed.
+    isEnabled: openSheet !== 'delete',
+  });
   const product = query.data;
 
   if (!product) return <MissingProductScreen query={query} />;
@@ -41,7 +45,7 @@ export function ProductDetailScreen({ route, navigation }) {
       <WarrantyCard product={product} />
       <ManualsSection product={product} />
       <MaintenanceSection product={product} />
-      <ReceiptsSection productId={productId} />
+      <ReceiptsSection product={product} />
       <DetailsSection product={product} />
       <ProductSheets product={product} openSheet={openSheet} onChangeSheet={setOpenSheet} />
     </Screen>

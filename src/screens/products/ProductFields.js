@@ -19,19 +19,33 @@ const LIMITS = {
 };
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false };
 
-export function ProductFields({ control }) {
+export function ProductFields({ control, setFocus, fileCheck }) {
   const { t } = useTranslation('products');
   const today = useToday();
   const { field: purchaseDate } = useController({ control, name: 'purchaseDate' });
   const warrantyMonths = useWatch({ control, name: 'warrantyMonths' });
   const translateError = (messageKey) => t(`validation.${messageKey}`, LIMITS);
   const getFieldProps = (name) => ({ control, name, label: t(`fields.${name}`), translateError });
+  const getNextKeyProps = (nextName) => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(nextName),
+  });
 
   return (
     <>
-      <FormTextField {...getFieldProps('name')} placeholder={t('fields.namePlaceholder')} />
+      <FormTextField
+        {...getFieldProps('name')}
+        {...getNextKeyProps('brand')}
+        placeholder={t('fields.namePlaceholder')}
+      />
       <FieldRow>
-        <FormTextField {...getFieldProps('brand')} autoCapitalize="words" autoCorrect={false} />
+        <FormTextField
+          {...getFieldProps('brand')}
+          {...getNextKeyProps('model')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
         <FormTextField {...getFieldProps('model')} {...CODE_INPUT_PROPS} />
       </FieldRow>
       <RoomField control={control} translateError={translateError} />
@@ -45,7 +59,7 @@ export function ProductFields({ control }) {
         />
         <FormTextField {...getFieldProps('warrantyMonths')} inputMode="numeric" suffix={t('fields.months')} />
       </FieldRow>
-      <ManualSourceField control={control} />
+      <ManualSourceField control={control} fileCheck={fileCheck} />
       <FormTextField {...getFieldProps('serial')} {...CODE_INPUT_PROPS} />
       <FormTextField {...getFieldProps('notes')} multiline />
     </>

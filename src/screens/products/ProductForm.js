@@ -13,15 +13,21 @@ import { usePalette } from '../../context/PaletteContext.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { importManualFile } from '../../services/manuals/importManualFile.js';
+import {
+  addPreparedManual,
+  discardPreparedFile,
+  prepareManualFile,
+} from '../../services/manuals/importManualFile.js';
 import { addManualFromLink } from '../../services/manuals/linkManual.js';
 import { addProduct, updateProduct } from '../../services/products/products.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 import { ProductFields } from './ProductFields.js';
 import { createFormValues, productFormSchema } from './productFormValues.js';
+import { useFileCheck } from './useFileCheck.js';
 
-async function addChosenManual(context, productId, { source, file, link }) {
-  if (source === 'file') await importManualFile(context, { productId, file });
+async function addChosenManual(context, productId, { source, preparedFile, link }) {
+  if (source === 'file') await addPreparedManual(context, { productId, preparedFile });
+  else if (preparedFile) await discardPreparedFile(context, preparedFile);
   if (source === 'link') await addManualFromLink(context, { productId, link });
 }
 
@@ -32,7 +38,7 @@ export function ProductForm({ product, scannedLabel, onSavedForNext }) {
   const context = useServiceContext();
   const navigation = useNavigation();
   const isNew = !product.id;
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(productFormSchema),
     defaultValues: createFormValues(product),
   });
@@ -43,6 +49,17 @@ export function ProductForm({ product, scannedLabel, onSavedForNext }) {
       if (value) setValue(name, value, { shouldDirty: true });
     }
   }, [scannedLabel, setValue]);
+
+  const fileCheck = useFileCheck(async (file) => {
+    const preparedFile = await prepareManualFile(context, file);
+    const previous = getValues('manual');
+    setValue(
+      'manual',
+      { ...previous, source: 'file', preparedFile },
+      { shouldDirty: true, shouldValidate: true },
+    );
+    if (previous.preparedFile) await discardPreparedFile(context, previous.preparedFile);
+  });
 
   async function saveProduct({ manual, ...input }, addsAnother) {
     const saved = await (isNew ? addProduct(context, input) : updateProduct(context, product.id, input));
@@ -63,7 +80,14 @@ export function ProductForm({ product, scannedLabel, onSavedForNext }) {
   return (
     <Screen
       header={<StackHeader title={t(isNew ? 'addProduct' : 'form.editTitle')} hasCloseIcon />}
-      footer={<Button label={t('form.save')} isBusy={saving.isRunning} onPress={() => saving.run(false)} />}
+      footer={
+        <Button
+          label={t('form.save')}
+          isBusy={saving.isRunning}
+          isDisabled={fileCheck.isChecking}
+          onPress={() => saving.run(false)}
+        />
+      }
     >
       <View style={[styles.scanRow, { backgroundColor: palette.accentTint }]}>
         <ListRow
@@ -74,12 +98,13 @@ export function ProductForm({ product, scannedLabel, onSavedForNext }) {
           onPress={() => navigation.navigate('LabelScan')}
         />
       </View>
-      <ProductFields control={control} />
+      <ProductFields control={control} setFocus={setFocus} fileCheck={fileCheck} />
       {isNew && (
         <Button
           label={t('form.saveAndAddAnother')}
           icon="plus"
           variant="secondary"
+          isDisabled={fileCheck.isChecking}
           onPress={() => saving.run(true)}
         />
       )}

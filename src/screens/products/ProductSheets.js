@@ -8,7 +8,7 @@ import { formatDate } from '../../locales/formatters.js';
 import { removeProductPhoto, setProductPhoto } from '../../services/products/productPhoto.js';
 import { deleteProduct } from '../../services/products/products.js';
 import { computeWarrantyEndDate } from '../../services/reminders/schedule.js';
-import { createImageActions } from './imageActions.js';
+import { createImageActions } from './filePicking.js';
 
 /** Returns what a warranty claim or a repairer asks for, one fact a line. */
 function formatProductDetails(product, t) {
@@ -37,7 +37,8 @@ export function ProductSheets({ product, openSheet, onChangeSheet }) {
 
   async function confirmDeletion() {
     await deleteProduct(context, product.id);
-    navigation.goBack();
+    // The user may have gone back while the deletion waited for a page to be read.
+    if (navigation.isFocused()) navigation.goBack();
     showSuccessToast(t('detail.deleted', { name: product.name }));
   }
 

@@ -13,10 +13,9 @@ import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { formatDate } from '../../locales/formatters.js';
 import { addReceipt, listReceipts } from '../../services/products/receipts.js';
 import { SIZES } from '../../styles/tokens.js';
-import { createImageActions } from './imageActions.js';
-import { pickAnyFile } from './manualSources.js';
+import { createImageActions, pickAnyFile } from './filePicking.js';
 
-function ReceiptRow({ receipt }) {
+function ReceiptRow({ receipt, productName }) {
   const { t } = useTranslation('products');
   const navigation = useNavigation();
   return (
@@ -30,15 +29,16 @@ function ReceiptRow({ receipt }) {
       }
       title={t(`receipts.types.${receipt.fileType}`)}
       subtitle={t('receipts.added', { date: formatDate(receipt.createdAt) })}
-      onPress={() => navigation.navigate('Receipt', { receipt })}
+      onPress={() => navigation.navigate('Receipt', { receipt, productName })}
     />
   );
 }
 
-export function ReceiptsSection({ productId }) {
+export function ReceiptsSection({ product }) {
   const { t } = useTranslation('products');
   const context = useServiceContext();
-  const { data: receipts = [] } = useServiceQuery(listReceipts, [productId], { topics: ['products'] });
+  const productId = product.id;
+  const { data: receipts } = useServiceQuery(listReceipts, [productId], { topics: ['products'] });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function saveReceipt(file) {
@@ -59,15 +59,15 @@ export function ReceiptsSection({ productId }) {
         onAdd={() => setIsSheetVisible(true)}
       />
       <RowCard>
-        {receipts.length === 0 && (
+        {receipts?.length === 0 && (
           <ListRow
             icon="receipt-text-outline"
             title={t('receipts.emptyTitle')}
             subtitle={t('receipts.emptyMessage')}
           />
         )}
-        {receipts.map((receipt) => (
-          <ReceiptRow key={receipt.id} receipt={receipt} />
+        {receipts?.map((receipt) => (
+          <ReceiptRow key={receipt.id} receipt={receipt} productName={product.name} />
         ))}
       </RowCard>
       <ActionSheet

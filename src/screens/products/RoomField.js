@@ -13,7 +13,10 @@ const COMMON_ROOM_KEYS = ['kitchen', 'laundry', 'bathroom'];
 /** Offers the home's rooms and a few common ones as chips, and takes any other as text. */
 export function RoomField({ control, translateError }) {
   const { t } = useTranslation('products');
-  const { field, fieldState } = useController({ control, name: 'room' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'room' });
   const { data: usedRooms = [] } = useServiceQuery(listRoomNames, [], { topics: ['products'] });
   const [isTyping, setIsTyping] = useState(false);
   const commonRooms = COMMON_ROOM_KEYS.map((key) => t(`rooms.${key}`));
@@ -23,12 +26,12 @@ export function RoomField({ control, translateError }) {
   ];
 
   function selectRoom(room) {
-    field.onChange(!isTyping && field.value === room ? '' : room);
+    onChange(!isTyping && value === room ? '' : room);
     setIsTyping(false);
   }
 
   function toggleTyping() {
-    field.onChange('');
+    onChange('');
     setIsTyping(!isTyping);
   }
 
@@ -39,7 +42,7 @@ export function RoomField({ control, translateError }) {
           <Chip
             key={room}
             label={room}
-            isSelected={!isTyping && field.value === room}
+            isSelected={!isTyping && value === room}
             onPress={() => selectRoom(room)}
           />
         ))}
@@ -47,12 +50,13 @@ export function RoomField({ control, translateError }) {
       </ChipGroup>
       {isTyping && (
         <InputBox
+          ref={ref}
           autoFocus
           label={t('fields.roomName')}
           placeholder={t('fields.roomName')}
-          value={field.value}
+          value={value}
           hasError={fieldState.invalid}
-          onChangeText={field.onChange}
+          onChangeText={onChange}
         />
       )}
     </Field>

@@ -25,6 +25,6 @@ export function createFormValues(product) {
     purchaseDate: product.purchaseDate ?? null,
     warrantyMonths: String(product.warrantyMonths ?? ''),
     notes: product.notes ?? '',
-    manual: { source: 'skip', file: null, link: '' },
+    manual: { source: 'skip', preparedFile: null, link: '' },
   };
 }

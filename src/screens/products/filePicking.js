@@ -1,5 +1,10 @@
 import { i18n } from '../../i18n.js';
 
+/** Any file can be picked, since a PDF with no extension has no MIME type; its signature is checked instead. */
+export function pickAnyFile({ filePicker }) {
+  return filePicker.pickDocument({ mimeTypes: ['*/*'] });
+}
+
 /** Returns the ActionSheet actions that take or choose one photo and pass it to `onPick`. */
 export function createImageActions({ filePicker }, onPick) {
   async function takePhoto() {
