@@ -14,7 +14,7 @@ const CHUNK_DELAY_MILLISECONDS = 150;
 
 const getVendorUrl = (path) => `${window.location.origin}/vendor/${path}`;
 
-function createPagePdfReader(fileStore) {
+function createPagePdfEngine(fileStore) {
   pdfjs.GlobalWorkerOptions.workerSrc = getVendorUrl('pdfjs/pdf.worker.mjs');
   const documentOptions = {
     cMapUrl: getVendorUrl('pdfjs/cmaps/'),
@@ -22,10 +22,7 @@ function createPagePdfReader(fileStore) {
     wasmUrl: getVendorUrl('pdfjs/wasm/'),
     useSystemFonts: false,
   };
-  return createPdfReader({
-    engine: createPdfEngine({ pdfjs, files: fileStore, documentOptions }),
-    fileStore,
-  });
+  return createPdfEngine({ pdfjs, files: fileStore, documentOptions });
 }
 
 function createPageTextRecognizer(fileStore) {
@@ -52,10 +49,11 @@ export function createPreviewManualAdapters({ fileStore, controls }) {
     createPdfBytes: () => createManualPdf(SAMPLE_MANUALS.dishwasher),
     chunkDelay: CHUNK_DELAY_MILLISECONDS,
   });
+  const engine = createPagePdfEngine(fileStore);
   return {
-    pdfReader: createPagePdfReader(fileStore),
+    pdfReader: createPdfReader({ engine, fileStore }),
     textRecognizer: createPageTextRecognizer(fileStore),
-    imageProcessor: createImageProcessor(fileStore),
+    imageProcessor: createImageProcessor(fileStore, engine),
     httpClient: createHttpClient(httpAdapter),
   };
 }

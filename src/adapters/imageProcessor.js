@@ -1,4 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { decodeBase64 } from '../pdf/base64.js';
 
 const JPEG_QUALITY = 0.85;
 
@@ -18,8 +19,12 @@ async function withManipulator(uri, task) {
   }
 }
 
-export function createImageProcessor(fileStore) {
+/** `engine` is a pdfEngine or its client. */
+export function createImageProcessor(fileStore, engine) {
   return {
+    /** expo-image-manipulator cannot fill a background, and Android's JPEG encoder makes it black. */
+    flattenImage: async (path, outputPath, { maxDimension }) =>
+      fileStore.appendBytes(outputPath, decodeBase64(await engine.flattenImage(path, maxDimension))),
     /** Decoding applies the EXIF orientation, so the saved JPEG is upright for ML Kit, which ignores EXIF. */
     saveImage: (uri, outputPath, { rotation, maxDimension }) =>
       withManipulator(uri, async (manipulator, render) => {

@@ -6,9 +6,11 @@ import { createWebViewPdfReader } from './pdf/webViewPdfReader.js';
 import { createTextRecognizer } from './textRecognizer.js';
 
 export function createManualAdapters({ fileStore }) {
-  const imageProcessor = createImageProcessor(fileStore);
+  const { engine, pdfReader, PdfReaderHost } = createWebViewPdfReader(fileStore);
+  const imageProcessor = createImageProcessor(fileStore, engine);
   return {
-    ...createWebViewPdfReader(fileStore),
+    pdfReader,
+    PdfReaderHost,
     imageProcessor,
     textRecognizer: createTextRecognizer({ fileStore, imageProcessor }),
     httpClient: createHttpClient(createStreamingAdapter(fetch)),

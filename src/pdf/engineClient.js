@@ -70,6 +70,7 @@ export function createEngineClient() {
       extractPageLayout: createCall('extractPageLayout', 'PDF_PAGE_DAMAGED'),
       measurePageGraphics: createCall('measurePageGraphics', 'PDF_PAGE_DAMAGED'),
       renderPage: createCall('renderPage', 'PDF_PAGE_DAMAGED'),
+      flattenImage: createCall('flattenImage', 'IMAGE_UNREADABLE'),
     },
   };
 }

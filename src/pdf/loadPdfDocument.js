@@ -4,7 +4,7 @@ const RANGE_CHUNK_BYTES = 256 * 1024;
 // pdf.js asks for a whole image, or a whole damaged file, at once. The file store gets smaller reads.
 const MAX_READ_BYTES = 1024 * 1024;
 
-async function readBytes(files, path, begin, end) {
+export async function readBytes(files, path, begin, end) {
   const bytes = new Uint8Array(end - begin);
   for (let offset = begin; offset < end; offset += MAX_READ_BYTES) {
     bytes.set(await files.readRange(path, offset, Math.min(MAX_READ_BYTES, end - offset)), offset - begin);

@@ -1,6 +1,7 @@
 import { AppError } from '../services/errors.js';
 import { createDocumentCache } from './documentCache.js';
 import { extractPageLayout } from './extractPageLayout.js';
+import { flattenImage } from './flattenImage.js';
 import { loadPdfDocument } from './loadPdfDocument.js';
 import { measurePageGraphics } from './measurePageGraphics.js';
 import { renderPage } from './renderPage.js';
@@ -39,6 +40,7 @@ export function createPdfEngine({ pdfjs, files, documentOptions }) {
       runPageTask(path, pageNumber, (pdfjsPage, pdfjsDocument) =>
         renderPage(pdfjsDocument, pdfjsPage, maxDimension),
       ),
+    flattenImage: (path, maxDimension) => flattenImage(files, path, maxDimension),
     close: cache.close,
   };
 }

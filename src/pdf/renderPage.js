@@ -1,5 +1,11 @@
 const JPEG_QUALITY = 0.85;
 
+/** Returns the canvas as a base64 JPEG. */
+export function encodeCanvas(canvas) {
+  const dataUrl = canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+  return dataUrl.slice(dataUrl.indexOf(',') + 1);
+}
+
 /** Returns the page as a base64 JPEG with `maxDimension` pixels on its longer side. */
 export async function renderPage(pdfjsDocument, pdfjsPage, maxDimension) {
   const { width, height } = pdfjsPage.getViewport({ scale: 1 });
@@ -12,8 +18,7 @@ export async function renderPage(pdfjsDocument, pdfjsPage, maxDimension) {
   try {
     // The default intent waits for animation frames, which a hidden WebView does not get.
     await pdfjsPage.render({ canvas: target.canvas, viewport, intent: 'print' }).promise;
-    const dataUrl = target.canvas.toDataURL('image/jpeg', JPEG_QUALITY);
-    return dataUrl.slice(dataUrl.indexOf(',') + 1);
+    return encodeCanvas(target.canvas);
   } finally {
     canvasFactory.destroy(target);
   }

@@ -53,6 +53,15 @@ test('stores the turned JPEG at outputPath', async () => {
   expect(fileStore.importFile).toHaveBeenCalledWith('file:///cache/out.jpg', 'files/page.jpg');
 });
 
+test('stores the engine’s flattened JPEG at outputPath', async () => {
+  const fileStore = { appendBytes: jest.fn() };
+  const engine = { flattenImage: async () => '/9j/' };
+
+  await createImageProcessor(fileStore, engine).flattenImage('in.png', 'page.jpg', { maxDimension: 2400 });
+
+  expect(fileStore.appendBytes).toHaveBeenCalledWith('page.jpg', Uint8Array.of(0xff, 0xd8, 0xff));
+});
+
 test('releases its bitmaps when saving fails', async () => {
   const { image, manipulator, saveImage } = mockImage({ width: 300, height: 400 });
   image.saveAsync.mockRejectedValue(new Error('write failed'));

@@ -80,16 +80,20 @@ function createFakeTextRecognizer(fileStore) {
 }
 
 function createFakeImageProcessor(fileStore) {
+  async function saveImage(uri, outputPath, { rotation }) {
+    const bytes = readFileSync(fileURLToPath(uri));
+    if (!hasImageSignature(bytes)) throw new Error(`${uri} is not an image`);
+    const image = parseFakeImage(bytes);
+    const turnedBytes =
+      image &&
+      createFakeImageBytes(image.page, { ...image, rotation: (image.rotation - rotation + 360) % 360 });
+    await fileStore.appendBytes(outputPath, turnedBytes ?? bytes);
+  }
+
   return {
-    async saveImage(uri, outputPath, { rotation }) {
-      const bytes = readFileSync(fileURLToPath(uri));
-      if (!hasImageSignature(bytes)) throw new Error(`${uri} is not an image`);
-      const image = parseFakeImage(bytes);
-      const turnedBytes =
-        image &&
-        createFakeImageBytes(image.page, { ...image, rotation: (image.rotation - rotation + 360) % 360 });
-      await fileStore.appendBytes(outputPath, turnedBytes ?? bytes);
-    },
+    saveImage,
+    flattenImage: async (path, outputPath, { maxDimension }) =>
+      saveImage(await fileStore.getFileUri(path), outputPath, { rotation: 0, maxDimension }),
     getImageSize: async () => ({ width: 1700, height: 2400 }),
   };
 }

@@ -6,7 +6,7 @@ import { createPdfReader } from '../../pdf/pdfReader.js';
 import { readDataFile } from './dataFiles.js';
 import PdfEnginePage from './PdfEnginePage.js';
 
-/** Returns the pdfReader adapter, and the component that holds its WebView while there is work. */
+/** Returns the engine, the pdfReader adapter over it, and the component that holds its WebView while there is work. */
 export function createWebViewPdfReader(fileStore) {
   const { engine, store, receiveResponse } = createEngineClient();
   const readRange = async (path, offset, length) =>
@@ -30,7 +30,7 @@ export function createWebViewPdfReader(fileStore) {
     );
   }
 
-  return { pdfReader: createPdfReader({ engine, fileStore }), PdfReaderHost };
+  return { engine, pdfReader: createPdfReader({ engine, fileStore }), PdfReaderHost };
 }
 
 // With a height of zero, Expo draws a red warning box in development.

@@ -3,7 +3,7 @@ import { AppError } from '../errors.js';
 import { assertFileSize } from './limits.js';
 import { updateManual } from './manualRows.js';
 import { createProgressThrottle } from './progressThrottle.js';
-import { storeManualFile } from './storeManualFile.js';
+import { commitManualFile, storeManualFile } from './storeManualFile.js';
 import { withTemporaryFile } from './temporaryFile.js';
 
 const MAX_RETRY_COUNT = 3;
@@ -58,7 +58,8 @@ async function fetchToFile(context, manual, path, signal) {
 function attemptDownload(context, manual, signal) {
   return withTemporaryFile(context, 'download', async (path) => {
     const downloadedBytes = await fetchToFile(context, manual, path, signal);
-    await storeManualFile(context, path, async (transaction, fileValues) => {
+    const storedFile = await storeManualFile(context, path);
+    await commitManualFile(context, storedFile, async (transaction, fileValues) => {
       await updateManualRow(transaction, manual.id, { ...fileValues, downloadedBytes, status: 'indexing' });
       return manual;
     });

@@ -1,5 +1,6 @@
 import { AppError } from '../errors.js';
 import { assertFileSize } from './limits.js';
+import { readLatin1Text } from './readLatin1Text.js';
 import { isJpegTruncated } from './truncatedJpeg.js';
 
 // Mail programs and web servers leave bytes before a PDF's header and after its end marker.
@@ -12,12 +13,10 @@ const PNG_SIGNATURE = '\x89PNG';
 const PNG_END_PATTERN = /IEND/;
 const JPEG_SIGNATURE = '\xff\xd8\xff';
 const HEIF_OR_WEBP_PATTERN = /^(.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)|RIFF.{4}WEBP)/s;
+const PNG_OR_WEBP_PATTERN = /^(\x89PNG|RIFF.{4}WEBP)/s;
+const SIGNATURE_BYTES = 12;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const WEB_PAGE_PATTERN = /<(!doctype html|html|head|body|script|meta)[\s>]/i;
-
-async function readLatin1Text(fileStore, path, offset, length) {
-  return String.fromCharCode.apply(null, await fileStore.readRange(path, offset, length));
-}
 
 async function assertEndMarker(fileStore, path, byteLength, endPattern) {
   const tailLength = Math.min(TAIL_BYTES, byteLength);
@@ -27,6 +26,10 @@ async function assertEndMarker(fileStore, path, byteLength, endPattern) {
 
 export async function findPdfHeaderOffset({ fileStore }, path) {
   return (await readLatin1Text(fileStore, path, 0, HEAD_BYTES)).indexOf(PDF_HEADER);
+}
+
+export async function canBeTransparent({ fileStore }, path) {
+  return PNG_OR_WEBP_PATTERN.test(await readLatin1Text(fileStore, path, 0, SIGNATURE_BYTES));
 }
 
 /** Returns 'pdf' or 'image' from the file's signature. Throws for an empty, oversized, cut or other file. */

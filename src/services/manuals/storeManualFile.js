@@ -3,7 +3,7 @@ import { AppError } from '../errors.js';
 import { deleteLibraryFiles } from '../library/libraryFiles.js';
 import { createLibraryFilePath, resolveLibraryPath } from '../library/paths.js';
 import { detectFileType, findPdfHeaderOffset } from './fileType.js';
-import { storeImage } from './images.js';
+import { storeImportedImage } from './images.js';
 import { MAX_PDF_PAGE_COUNT } from './limits.js';
 
 // The phones' native PDF viewers look for the header only in the first kilobyte.
@@ -40,38 +40,39 @@ async function transferPdf(context, sourcePath, path) {
   }
 }
 
-async function storePdf(context, sourcePath, saveManual) {
-  const filePath = createLibraryFilePath(context, 'pdf');
-  const path = resolveLibraryPath(context, filePath);
+async function storePdf(context, sourcePath) {
+  const libraryPath = createLibraryFilePath(context, 'pdf');
+  const path = resolveLibraryPath(context, libraryPath);
   try {
     await transferPdf(context, sourcePath, path);
-    const values = { fileType: 'pdf', filePath, pageCount: await countPdfPages(context, path) };
-    return await context.database.runTransaction((transaction) => saveManual(transaction, values));
+    return { fileType: 'pdf', libraryPath, pageCount: await countPdfPages(context, path) };
   } catch (error) {
-    await deleteLibraryFiles(context, [filePath]);
+    await deleteLibraryFiles(context, [libraryPath]);
     throw error;
   }
 }
 
-async function storePhoto(context, sourcePath, saveManual) {
-  const imagePaths = [await storeImage(context, await context.fileStore.getFileUri(sourcePath))];
-  try {
-    return await context.database.runTransaction(async (transaction) => {
-      const manual = await saveManual(transaction, { fileType: 'images', pageCount: 1 });
-      await insertPhotoPages(context, transaction, { manualId: manual.id, firstPageNumber: 1, imagePaths });
-      return manual;
-    });
-  } catch (error) {
-    await deleteLibraryFiles(context, imagePaths);
-    throw error;
-  }
+/** Validates the file at `sourcePath`, stores it, and returns { fileType, libraryPath, pageCount }. */
+export async function storeManualFile(context, sourcePath) {
+  if ((await detectFileType(context, sourcePath)) === 'pdf') return storePdf(context, sourcePath);
+  return { fileType: 'images', libraryPath: await storeImportedImage(context, sourcePath), pageCount: 1 };
 }
 
 /**
- * Validates the file at `sourcePath` and stores it in the library. `saveManual(transaction, values)` writes
- * the manual's row with the file's columns, and returns the manual. A failure leaves no file in the library.
+ * Gives a result of storeManualFile its rows, and returns the manual. `saveManual(transaction, values)` writes
+ * the manual's row with the file's columns, and returns the manual. A failure deletes the file.
  */
-export async function storeManualFile(context, sourcePath, saveManual) {
-  const storeFile = (await detectFileType(context, sourcePath)) === 'pdf' ? storePdf : storePhoto;
-  return storeFile(context, sourcePath, saveManual);
+export async function commitManualFile(context, { fileType, libraryPath, pageCount }, saveManual) {
+  try {
+    return await context.database.runTransaction(async (transaction) => {
+      if (fileType === 'pdf') return saveManual(transaction, { fileType, pageCount, filePath: libraryPath });
+      const manual = await saveManual(transaction, { fileType, pageCount });
+      const pages = { manualId: manual.id, firstPageNumber: 1, imagePaths: [libraryPath] };
+      await insertPhotoPages(context, transaction, pages);
+      return manual;
+    });
+  } catch (error) {
+    await deleteLibraryFiles(context, [libraryPath]);
+    throw error;
+  }
 }

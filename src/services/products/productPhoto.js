@@ -1,7 +1,8 @@
 import { updateProductRow } from '../../database/products.js';
 import { getTimestamp } from '../dates.js';
 import { deleteLibraryFiles } from '../library/libraryFiles.js';
-import { storeImage } from '../manuals/images.js';
+import { storeImportedImage } from '../manuals/images.js';
+import { withPickedFile } from '../manuals/pickedFile.js';
 import { requireProduct } from './products.js';
 
 const PHOTO_DIMENSION = 1200;
@@ -17,11 +18,10 @@ async function replacePhotoPath(context, productId, photoPath) {
 }
 
 export async function setProductPhoto(context, productId, uri) {
-  await replacePhotoPath(
-    context,
-    productId,
-    await storeImage(context, uri, { maxDimension: PHOTO_DIMENSION }),
+  const photoPath = await withPickedFile(context, { uri }, (path) =>
+    storeImportedImage(context, path, { maxDimension: PHOTO_DIMENSION }),
   );
+  await replacePhotoPath(context, productId, photoPath);
 }
 
 export function removeProductPhoto(context, productId) {

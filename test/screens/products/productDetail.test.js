@@ -1,10 +1,16 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { FAKE_LINKS } from '../../../dev/standIns/httpAdapter.js';
+import { setProductPhoto } from '../../../src/services/products/productPhoto.js';
 import { addProduct } from '../../../src/services/products/products.js';
 import { fillField, pressControl, renderApp } from '../../support/renderApp.js';
-import { createPickedFile, createPickedImage, createPickedPdf } from '../../support/testManuals.js';
+import {
+  createPickedFile,
+  createPickedImage,
+  createPickedPdf,
+  suspendCall,
+} from '../../support/testManuals.js';
 
 jest.mock('expo-clipboard');
 
@@ -64,16 +70,6 @@ test('a link that does not exist offers Re-scan', async () => {
   expect(await screen.findByRole('button', { name: 'Re-scan' })).toBeOnTheScreen();
 });
 
-test('lists a photographed receipt', async () => {
-  const { adapters } = await openDishwasher();
-  adapters.filePicker.nextFiles.push(createPickedImage('Paid'));
-
-  await pressControl('Add receipt');
-  await pressControl('Take a photo');
-
-  expect(await screen.findByText('Receipt photo')).toBeOnTheScreen();
-});
-
 test('keeps the product if deleting is cancelled', async () => {
   const { selectRows } = await openDishwasher();
   await pressControl('More options');
@@ -83,4 +79,24 @@ test('keeps the product if deleting is cancelled', async () => {
 
   await waitFor(() => expect(screen.queryByText('Delete Dishwasher?')).toBeNull());
   expect(await selectRows('SELECT name FROM products')).toEqual([{ name: 'Dishwasher' }]);
+});
+
+test('does not announce a missing product while its files are being deleted', async () => {
+  async function seed(context) {
+    const { id } = await addProduct(context, DISHWASHER);
+    await setProductPhoto(context, id, createPickedImage('front').uri);
+  }
+  const { adapters } = await renderApp({ seed });
+  await pressControl(/Norda/);
+  await pressControl('More options');
+  await pressControl('Delete product');
+  const fileDeletion = suspendCall(adapters.fileStore, 'deleteFile', 1);
+
+  await pressControl('Delete');
+  await act(() => fileDeletion.reached);
+  await screen.findByText('No products yet', { includeHiddenElements: true });
+
+  expect(screen.queryByText('This product has been deleted.', { includeHiddenElements: true })).toBeNull();
+  fileDeletion.resume();
+  await screen.findByText('Dishwasher deleted');
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addProduct } from '../../../src/services/products/products.js';
 import { fillField, pressControl, renderApp } from '../../support/renderApp.js';
+import { createPickedFile, createPickedPdf, listStoredFiles } from '../../support/testManuals.js';
 
 async function openNewProductForm(options) {
   const app = await renderApp(options);
@@ -35,6 +36,44 @@ test('saves nothing while the manual link is invalid', async () => {
 
   expect(await screen.findByText(/https/)).toBeOnTheScreen();
   expect(await selectRows('SELECT name FROM products')).toEqual([]);
+});
+
+describe('a picked manual file', () => {
+  const PAGES = ['Clean the filter under running water once it is dirty.', 'E5: drain blocked'];
+
+  async function pickFile({ adapters }, file) {
+    adapters.filePicker.nextFiles.push(file);
+    await pressControl('Import file', 'radio');
+  }
+
+  test('is refused before the product is saved', async () => {
+    await pickFile(await openNewProductForm(), createPickedFile('manual.pdf', new Uint8Array(0)));
+
+    expect(await screen.findByText(/^This file is empty/)).toBeOnTheScreen();
+  });
+
+  test('becomes the saved product’s manual', async () => {
+    await pickFile(await openNewProductForm(), createPickedPdf(PAGES));
+    await screen.findByText('2 pages · Added when you save');
+    await fillField('Name', 'Oven');
+
+    await pressControl('Save product');
+
+    expect(await screen.findByText('Ready')).toBeOnTheScreen();
+  });
+
+  test('is deleted if the product is saved with Skip', async () => {
+    const app = await openNewProductForm();
+    await pickFile(app, createPickedPdf(PAGES));
+    await screen.findByText('2 pages · Added when you save');
+    await fillField('Name', 'Oven');
+    await pressControl('Skip', 'radio');
+
+    await pressControl('Save product');
+
+    await screen.findByText('No manual yet');
+    expect(listStoredFiles(app.adapters)).toEqual([]);
+  });
 });
 
 test('saves one product for a double tap', async () => {
