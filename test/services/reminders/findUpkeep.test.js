@@ -30,6 +30,7 @@ test.each([
   ['Change the HEPA filter every 6 to 12 months depending on use.', 'Replace the HEPA filter', 180],
   ['Run an empty cycle once a month to keep the drum clean.', 'Run an empty cycle', 30],
   ['Once a year, have the flue inspected by a technician.', 'Check the flue', 365],
+  ['Rinse the sieve monthly, or when the water does not drain.', 'Rinse the sieve', 30],
   ['Gerät alle 3 Monate entkalken.', 'Gerät entkalken', 90],
   ['Alle 3 Monate entkalken.', 'Entkalken', 90],
   ['Reinigen Sie das Flusensieb mindestens einmal im Monat.', 'Flusensieb reinigen', 30],
@@ -56,6 +57,12 @@ test.each([
   ['an interval over 730 days', 'Replace the hoses every 5 years.'],
   ['an interval under a day', 'Empty the tray three times a day.'],
   ['no named part', 'Clean it once a month.'],
+  ['a verb used as a noun', 'Use this mode at a change of season or every 3 months.'],
+  ['"clean" as an adjective', 'To keep the seal clean, open the door every week.'],
+  ['upkeep in place of a part', 'Cleaning routine (weekly)'],
+  ['a cross-reference', 'See daily cleaning of the nozzle.'],
+  ['a German adjective before a noun for upkeep', 'Gründliche Reinigung (monatlich)'],
+  ['the French idiom for "everyday"', 'Lavez le linge de tous les jours.'],
   ['a German negation', 'Den Filter nicht täglich reinigen.'],
   ['a French negation', 'Ne nettoyez pas le filtre tous les jours.'],
 ])('offers nothing for %s', (_, sentence) => {
@@ -72,6 +79,12 @@ test('reads two tasks from one sentence', () => {
 test('takes the part from the heading if the sentence does not name it', () => {
   expect(listTasks(createHeading('5.2 Door seal'), createParagraph('Wipe it once a week.'))).toEqual([
     ['Wipe the door seal', 7],
+  ]);
+});
+
+test('takes the part from the heading if the sentence names only the dirt', () => {
+  expect(listTasks(createHeading('Fan cover'), createParagraph('Wipe off the dust monthly.'))).toEqual([
+    ['Wipe the fan cover', 30],
   ]);
 });
 

@@ -1,4 +1,5 @@
 import { parseIntervalDays } from '../taskSchema.js';
+import { cutAtPattern } from './patterns.js';
 import { countWords, createTaskTitle, findActions } from './taskTitle.js';
 
 const PARENTHESES_PATTERN = /\([^)]*\)/g;
@@ -40,7 +41,9 @@ export function isBareInterval(language, sentence) {
 export function parseUpkeepSentence(language, sentence, label) {
   const intervals = language.findIntervals(sentence);
   const text = blankIntervals(sentence, intervals);
-  if (SYMBOL_PATTERN.test(text) || language.exclusionPattern.test(text)) return [];
+  // In "monthly, or when the pump does not drain" the negation is not about the task.
+  const instruction = cutAtPattern(text, language.alternativePattern);
+  if (SYMBOL_PATTERN.test(text) || language.exclusionPattern.test(instruction)) return [];
 
   const tasks = [];
   for (const { intervalDays, start } of intervals) {

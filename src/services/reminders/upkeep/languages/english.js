@@ -24,6 +24,9 @@ const LAST_DETERMINER_PATTERN = /^.*\b(?=(?:the|your|this|these)\s)/i;
 const PASSIVE_AUXILIARY_PATTERN =
   /\s(?:(?:should|must|shall|needs?|ha(?:s|ve) to|requires?|is|are|be)\s.*)$/i;
 const PRONOUN_PATTERN = /^(?:it|them|they|you|we|there|no|the|your)(?:\s|$)/i;
+// Neither the dirt that is cleaned off nor the upkeep itself is a part.
+const NON_PART_PATTERN =
+  /\b(?:residues?|dirt|dust|debris|deposits?|build.?up|(?:lime)?scale|lint|fluff|stains?|maintenance|care|schedule|routine)$/i;
 const LEADING_ACRONYM_PATTERN = /^[A-Z]{2,4}(?= [A-Z]?[a-z])/;
 const LEADING_VOWEL_PATTERN = /^[aeiou]/i;
 const PARTICIPLE_PATTERN = /ed$/i;
@@ -37,7 +40,8 @@ function lowerCaseExceptAcronym(noun) {
 function parseNounPhrase(text) {
   const phrase = text.trim().replace(LEADING_WORDS_PATTERN, '').replace(DETERMINER_PATTERN, '');
   const noun = cutAtPattern(phrase, NOUN_PHRASE_END_PATTERN);
-  return noun === '' || PRONOUN_PATTERN.test(noun) ? null : lowerCaseExceptAcronym(noun);
+  const isPart = noun !== '' && !PRONOUN_PATTERN.test(noun) && !NON_PART_PATTERN.test(noun);
+  return isPart ? lowerCaseExceptAcronym(noun) : null;
 }
 
 /** Reads "clean the filter", "the filter should be cleaned" and "remove the filter and clean it". */
@@ -84,11 +88,12 @@ export const ENGLISH = {
   }),
   actions: createVocabulary({
     Run: `(?:run(?:ning)?|us(?:e|ing)|perform(?:ing)?|start)(?= ${UPKEEP_CYCLE})|run(?= an? \\S+ clean)`,
-    // Not in a name such as "self-clean", nor in "clean water".
-    Clean: `(?<![&-]|run an? \\S+ )clean(?:ed|ing)?(?!\\S* (?:${CYCLE_NOUN}|water|cloth|agent|tablet))`,
+    // Not in a name such as "self-clean", nor in "clean water" or "keep it clean".
+    Clean: `(?<![&-]|run an? \\S+ |keeps? (?:\\w+ ){1,4})clean(?:ed|ing)?(?!\\S* (?:${CYCLE_NOUN}|water|cloth|agent|tablet))`,
     Descale: `descal(?:e|ed|ing)(?! ${CYCLE_NOUN})|decalcif(?:y|ied|ying)`,
     Defrost: 'defrost(?:ed|ing)?',
-    Replace: 'replac(?:e|ed|ing|ement)|chang(?:e|ed|ing)|renew(?:ed)?',
+    Replace:
+      'replac(?:e|ed|ing|ement)|(?<!(?:an?|any|seasonal|sudden) )chang(?:e|ed|ing)(?!.over| in| of)|renew(?:ed)?',
     Check: 'check(?:ed|ing)?|inspect(?:ed|ing|ion)?',
     Test: 'test(?:ed)?',
     Empty: '(?<!(?:an|is|when) )empt(?:y|ied|ying)',
@@ -101,11 +106,12 @@ export const ENGLISH = {
     Service: 'servic(?:e(?= the| your)|ed|ing)',
   }),
   selfExplanatoryActions: ['Descale', 'Defrost', 'Service'],
-  // A negation, an option, or something that the product or its maker does.
+  // A negation, an option, a cross-reference, or something that the product or its maker does.
   exclusionPattern: createWordPattern(
     "not|never|no need|\\w+n['’]t|automatic(?:ally)?|itself|warrant(?:y|ies)|guarantee\\w*|consumption|messages?",
-    'you can|will(?! need| keep| help)|can be set|settings',
+    'you can|will(?! need| keep| help)|can be set|settings|^\\W*(?:see|refer to)',
   ),
+  alternativePattern: createWordPattern('or (?:if|when|whenever)'),
   conditionPattern: createWordPattern('if|when|unless'),
   genericHeadingPattern: createWordPattern(
     'care|maintenance|cleaning|notes?|tips?|important|caution|warning|notice|safety|general|instructions?',

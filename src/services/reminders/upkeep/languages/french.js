@@ -60,7 +60,8 @@ export const FRENCH = {
       month: `mensuellement|${UPKEEP_NOUN}mensuel(?:le)?`,
       year: `annuellement|${UPKEEP_NOUN}annuel(?:le)?`,
     },
-    every: 'tous les|toutes les|chaque',
+    // "De tous les jours" is the adjective "everyday".
+    every: '(?<!de )tous les|toutes les|chaque',
     to: 'à|ou',
     times: 'fois|x',
     per: "par|l['’]|/",
@@ -80,8 +81,9 @@ export const FRENCH = {
   }),
   selfExplanatoryActions: ['Détartrer', 'Dégivrer'],
   exclusionPattern: createWordPattern(
-    'pas|jamais|inutile|automatique(?:ment)?|garantie|consommation|message',
+    'pas|jamais|inutile|automatique(?:ment)?|garantie|consommation|message|^\\W*(?:voir|cf)',
   ),
+  alternativePattern: createWordPattern('ou (?:si|lorsque|quand|dès que)'),
   conditionPattern: createWordPattern('si|lorsque|quand'),
   genericHeadingPattern: createWordPattern(
     'entretien|maintenance|nettoyage|remarques?|notes?|conseils?|important|attention|avertissement|sécurité',

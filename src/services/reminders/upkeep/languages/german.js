@@ -6,6 +6,7 @@ const ARTICLE_NOUN_PATTERN =
   /(?<!(?:^|\s)(?:an|auf|aus|bei|durch|für|in|mit|nach|ohne|über|um|unter|von|vor|zu)\s)(?:^|(?<=\s))(?:[Dd](?:er|ie|as|en)|Ihr(?:en?)?)\s+(?:[a-zäöüß]+\s+)?([A-ZÄÖÜ][\wäöüß-]+)/;
 const GENITIVE_NOUN_PATTERN = /^\s*(?:des\s+([A-ZÄÖÜ][\wäöüß-]+?)e?s|der\s+([A-ZÄÖÜ][\wäöüß-]+))(?![\wäöüß])/;
 const LEADING_NOUN_PATTERN = /^([A-ZÄÖÜ][\wäöüß-]+)/;
+const NOMINALIZATION_PATTERN = /ung$/;
 const NON_NOUN_PATTERN = createWordPattern(
   'sie|es|wir|er|dies\\w*|bitte|mindestens|spätestens|etwa|ca|regelmäßig|bei|nach|vor|mit|um|für|zur?|i[mn]|je',
   'd(?:er|ie|as|en)|deshalb|daher|danach|dazu|außerdem|wenn|falls',
@@ -17,9 +18,11 @@ function parseNounPhrase(text) {
 }
 
 /** Reads "Reinigen Sie den Filter", "Reinigung des Filters", "der Filter muss gereinigt werden", "Filter reinigen". */
-function findObject({ textBefore, textAfter }) {
+function findObject({ textBefore, verb, textAfter }) {
   const genitive = GENITIVE_NOUN_PATTERN.exec(textAfter);
   if (genitive) return genitive[1] ?? genitive[2];
+  // The capitalized word before the noun in "Gründliche Reinigung" is an adjective.
+  if (NOMINALIZATION_PATTERN.test(verb)) return null;
   return ARTICLE_NOUN_PATTERN.exec(textAfter)?.[1] ?? parseNounPhrase(textBefore);
 }
 
@@ -75,8 +78,9 @@ export const GERMAN = {
   }),
   selfExplanatoryActions: ['entkalken', 'abtauen'],
   exclusionPattern: createWordPattern(
-    'nicht|nie(?:mals)?|kein\\w*|automatisch|garantie\\w*|\\w*verbrauch|meldung',
+    'nicht|nie(?:mals)?|kein\\w*|automatisch|garantie\\w*|\\w*verbrauch|meldung|^\\W*(?:siehe|vgl)',
   ),
+  alternativePattern: createWordPattern('oder (?:wenn|falls|sobald)'),
   conditionPattern: createWordPattern('wenn|falls|sofern'),
   genericHeadingPattern: createWordPattern(
     'pflege|wartung|reinigung|\\w*hinweise?|tipps?|wichtig|achtung|vorsicht|warnung|allgemeines?',
