@@ -21,7 +21,7 @@ test('saving a product with a warranty creates a warranty reminder', async () =>
   await pressControl('Back');
   await pressTab('Reminders');
 
-  expect(await screen.findByRole('button', { name: /Warranty ends/ })).toHaveTextContent(
+  expect(await screen.findByRole('button', { name: 'Warranty ends' })).toHaveTextContent(
     /^1MarWarranty endsDishwasher · 2026/,
   );
 });

@@ -10,7 +10,7 @@ test('a 90-day task last done on 2025-01-01 and marked done on 2025-04-05 is nex
   await pressTab('Reminders');
   await pressControl('Mark done');
   await screen.findByRole('heading', { name: 'Upcoming' });
-  await pressControl(/Clean the filter/);
+  await pressControl('Clean the filter');
 
   expect(await screen.findByText('Due 4 Jul 2025 · every 90 days')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
+import { expect } from '@playwright/test';
 import { openPreview, setControls } from '../../preview/previewPage.js';
 import { scene } from '../scene.js';
 
 const TODAY = '2027-01-10';
+const DISMISS_TIMEOUT_MILLISECONDS = 1000;
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).first().click();
@@ -32,6 +34,9 @@ scene('reminders of the sample home', async ({ page, t, capture }) => {
   await capture('reminders-snoozed');
   await pressButton(page, t('actions.back'));
   await capture('reminders-list');
+  await pressButton(page, t('reminders:menu.open', { title: 'Descale' }));
+  await capture('reminders-menu');
+  await pressButton(page, t('actions.close'));
   await page.getByText('Tumble dryer').last().scrollIntoViewIfNeeded();
   await capture('reminders-expired');
   await pressButton(page, 'Fridge freezer');
@@ -52,12 +57,20 @@ scene('reminders of the sample home', async ({ page, t, capture }) => {
 
   await pressButton(page, 'Clean the filter');
   await pressButton(page, 'DW-640');
-  await pressButton(page, t('reminders:suggestions.addLabel', { title: 'Clean the spray arms' }));
-  await page
-    .getByRole('button', { name: t('reminders:suggestions.dismiss') })
-    .last()
-    .scrollIntoViewIfNeeded();
+  const suggestionsRow = page.getByRole('button', { name: 'Clean the spray arms' });
+  await suggestionsRow.scrollIntoViewIfNeeded();
+  await capture('reminders-product-section');
+  await suggestionsRow.click();
   await capture('reminders-suggestions');
+  await pressButton(page, t('reminders:suggestions.addLabel', { title: 'Clean the spray arms' }));
+  const dismissButtons = page.getByRole('button', { name: t('reminders:suggestions.dismiss') });
+  const emptyTitle = page.getByText(t('reminders:suggestions.emptyTitle'));
+  await expect(async () => {
+    if (await dismissButtons.first().isVisible()) await dismissButtons.first().click();
+    await expect(emptyTitle).toBeVisible({ timeout: DISMISS_TIMEOUT_MILLISECONDS });
+  }).toPass();
+  await capture('reminders-suggestions-empty');
+  await pressButton(page, t('actions.back'));
   await pressButton(page, 'Clean the spray arms');
   await pressButton(page, t('reminders:actions.markDone'));
   await capture('reminders-task-detail');

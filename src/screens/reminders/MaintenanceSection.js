@@ -7,12 +7,12 @@ import { QueryFallback } from '../../components/common/StateView.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { joinDetails } from '../../locales/formatters.js';
 import { listProductReminders } from '../../services/reminders/reminders.js';
-import { listUpkeepSuggestions } from '../../services/reminders/upkeep/upkeepSuggestions.js';
 import { ReminderBadge } from './ReminderBadge.js';
 import { KIND_ICONS } from './reminderLabels.js';
-import { REMINDER_TOPICS } from './reminderQueries.js';
-import { UpkeepSuggestions } from './UpkeepSuggestions.js';
+import { REMINDER_TOPICS, useUpkeepSuggestions } from './reminderQueries.js';
 import { useReminderActions } from './useReminderActions.js';
+
+const PREVIEWED_SUGGESTION_COUNT = 2;
 
 function TaskRow({ task }) {
   const { t } = useTranslation('reminders');
@@ -32,39 +32,53 @@ function TaskRow({ task }) {
   );
 }
 
-/** A product's tasks and the suggestions from its manuals, as siblings for a Screen's content. */
+function SuggestionsRow({ product, suggestions }) {
+  const { t } = useTranslation('reminders');
+  const navigation = useNavigation();
+  const titles = suggestions.slice(0, PREVIEWED_SUGGESTION_COUNT).map(({ title }) => title);
+  return (
+    <ListRow
+      icon="lightbulb-on-outline"
+      tone="warning"
+      title={t('suggestions.count', { count: suggestions.length })}
+      subtitle={joinDetails(...titles)}
+      onPress={() =>
+        navigation.navigate('UpkeepSuggestions', { productId: product.id, productName: product.name })
+      }
+    />
+  );
+}
+
+/** A product's tasks and a link to the suggestions from its manuals, as siblings for a Screen's content. */
 export function MaintenanceSection({ product }) {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
   const remindersQuery = useServiceQuery(listProductReminders, [product.id], { topics: REMINDER_TOPICS });
-  const { data: suggestions = [] } = useServiceQuery(listUpkeepSuggestions, [product.id], {
-    topics: ['reminders', 'manuals'],
-  });
+  const { data: suggestions = [] } = useUpkeepSuggestions(product.id);
   const tasks = remindersQuery.data?.filter(({ kind }) => kind === 'maintenance');
   const openTaskForm = () => navigation.navigate('TaskForm', { productId: product.id });
 
   return (
     <>
       <SectionHeader title={t('maintenance.title')} addLabel={t('actions.addTask')} onAdd={openTaskForm} />
-      {!tasks && <QueryFallback query={remindersQuery} />}
-      {tasks?.length > 0 && (
+      {tasks ? (
         <RowCard>
           {tasks.map((task) => (
             <TaskRow key={task.id} task={task} />
           ))}
+          {suggestions.length > 0 && <SuggestionsRow product={product} suggestions={suggestions} />}
+          {tasks.length === 0 && suggestions.length === 0 && (
+            <ListRow
+              icon={KIND_ICONS.maintenance}
+              title={t('maintenance.emptyTitle')}
+              subtitle={t('maintenance.emptyMessage')}
+              onPress={openTaskForm}
+            />
+          )}
         </RowCard>
+      ) : (
+        <QueryFallback query={remindersQuery} />
       )}
-      {tasks?.length === 0 && suggestions.length === 0 && (
-        <RowCard>
-          <ListRow
-            icon={KIND_ICONS.maintenance}
-            title={t('maintenance.emptyTitle')}
-            subtitle={t('maintenance.emptyMessage')}
-            onPress={openTaskForm}
-          />
-        </RowCard>
-      )}
-      <UpkeepSuggestions suggestions={suggestions} />
     </>
   );
 }

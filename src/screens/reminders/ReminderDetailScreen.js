@@ -116,6 +116,7 @@ export function ReminderDetailScreen({ navigation, route }) {
   const { t } = useTranslation('reminders');
   const context = useServiceContext();
   const { reminderId } = route.params;
+  const { openEditForm } = useReminderActions();
   const query = useReminder(reminderId);
   const reminder = query.data;
   const isTask = reminder?.kind === 'maintenance';
@@ -125,14 +126,11 @@ export function ReminderDetailScreen({ navigation, route }) {
     showChangeToast(context, 'delete', await deleteMaintenanceTask(context, reminderId));
   });
 
-  function openEditForm() {
-    if (isTask) navigation.navigate('TaskForm', { reminderId });
-    else navigation.navigate('ProductForm', { productId: reminder.productId });
-  }
-
   const header = (
     <StackHeader>
-      {reminder && <IconButton icon="pencil-outline" label={t('actions.edit')} onPress={openEditForm} />}
+      {reminder && (
+        <IconButton icon="pencil-outline" label={t('actions.edit')} onPress={() => openEditForm(reminder)} />
+      )}
       {isTask && <IconButton icon="trash-can-outline" label={t('actions.deleteTask')} onPress={deleteTask} />}
     </StackHeader>
   );

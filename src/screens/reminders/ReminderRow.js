@@ -10,6 +10,7 @@ import { isOpenState } from '../../services/reminders/schedule.js';
 import { TONES } from '../../styles/palettes.js';
 import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
 import { describeState, formatReminderTitle, isYearNeeded } from './reminderLabels.js';
+import { RowWithMenuButton } from './ReminderMenu.js';
 
 function DateTile({ date, tone }) {
   const { color, tint } = TONES[tone];
@@ -26,7 +27,7 @@ function DateTile({ date, tone }) {
 }
 
 /** A reminder that needs no action today. */
-export function ReminderRow({ reminder, onPress }) {
+export function ReminderRow({ reminder, onPress, onOpenMenu }) {
   const { t } = useTranslation('reminders');
   const today = useToday();
   const { state, dueDate, productName } = reminder;
@@ -34,13 +35,16 @@ export function ReminderRow({ reminder, onPress }) {
   const pill = isOpen ? describeState(t, reminder, today) : null;
 
   return (
-    <ListRow
-      leading={<DateTile date={dueDate} tone={isOpen ? 'accent' : 'neutral'} />}
-      title={formatReminderTitle(t, reminder, today)}
-      subtitle={joinDetails(productName, isYearNeeded(dueDate, today) && formatDate(dueDate, 'yyyy'))}
-      badge={pill && <Pill {...pill} />}
-      onPress={onPress}
-    />
+    <RowWithMenuButton reminder={reminder} onOpenMenu={onOpenMenu}>
+      <ListRow
+        leading={<DateTile date={dueDate} tone={isOpen ? 'accent' : 'neutral'} />}
+        title={formatReminderTitle(t, reminder, today)}
+        subtitle={joinDetails(productName, isYearNeeded(dueDate, today) && formatDate(dueDate, 'yyyy'))}
+        badge={pill && <Pill {...pill} />}
+        trailing={null}
+        onPress={onPress}
+      />
+    </RowWithMenuButton>
   );
 }
 

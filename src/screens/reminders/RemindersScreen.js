@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button.js';
@@ -13,6 +14,7 @@ import { groupReminders } from '../../services/reminders/reminders.js';
 import { SPACING } from '../../styles/tokens.js';
 import { AlertsOffNotice } from './AlertsOffNotice.js';
 import { DueReminderCard } from './DueReminderCard.js';
+import { ReminderMenu } from './ReminderMenu.js';
 import { useReminders } from './reminderQueries.js';
 import { ReminderRow } from './ReminderRow.js';
 import { useReminderActions } from './useReminderActions.js';
@@ -20,6 +22,9 @@ import { useReminderActions } from './useReminderActions.js';
 function ReminderList({ reminders }) {
   const { t } = useTranslation('reminders');
   const actions = useReminderActions();
+  // The reminder outlasts isVisible, since the sheet shows it while fading out.
+  const [menu, setMenu] = useState(null);
+  const openMenu = (reminder) => setMenu({ reminder, isVisible: true });
   const sections = Object.entries(groupReminders(reminders, useToday()))
     .map(([key, data]) => ({ key, data }))
     .filter(({ data }) => data.length > 0);
@@ -38,27 +43,32 @@ function ReminderList({ reminders }) {
     if (section.key === 'overdue' || section.key === 'due') {
       return (
         <View style={index > 0 && styles.followingCard}>
-          <DueReminderCard reminder={reminder} actions={actions} />
+          <DueReminderCard reminder={reminder} actions={actions} onOpenMenu={openMenu} />
         </View>
       );
     }
     return (
       <RowCardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-        <ReminderRow reminder={reminder} onPress={() => actions.openDetail(reminder)} />
+        <ReminderRow reminder={reminder} onPress={() => actions.openDetail(reminder)} onOpenMenu={openMenu} />
       </RowCardSegment>
     );
   }
 
   return (
-    <SectionList
-      sections={sections}
-      stickySectionHeadersEnabled={false}
-      initialNumToRender={16}
-      ListHeaderComponent={AlertsOffNotice}
-      renderSectionHeader={renderSectionHeader}
-      renderItem={renderItem}
-      contentContainerStyle={styles.list}
-    />
+    <>
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={16}
+        ListHeaderComponent={AlertsOffNotice}
+        renderSectionHeader={renderSectionHeader}
+        renderItem={renderItem}
+        contentContainerStyle={styles.list}
+      />
+      {menu && (
+        <ReminderMenu {...menu} actions={actions} onClose={() => setMenu({ ...menu, isVisible: false })} />
+      )}
+    </>
   );
 }
 

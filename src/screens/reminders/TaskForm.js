@@ -16,12 +16,17 @@ import { useServiceContext, useToday } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { formatDate } from '../../locales/formatters.js';
-import { addMaintenanceTask, previewDueDate, updateMaintenanceTask } from '../../services/reminders/tasks.js';
+import {
+  addMaintenanceTask,
+  previewSchedule,
+  updateMaintenanceTask,
+} from '../../services/reminders/tasks.js';
 import {
   createTaskSchema,
   INTERVAL_PRESETS,
   parseIntervalDays,
 } from '../../services/reminders/taskSchema.js';
+import { useCompletionDates } from './reminderQueries.js';
 
 function ProductField({ control, products, translateError }) {
   const { t } = useTranslation('reminders');
@@ -82,14 +87,17 @@ function LastDoneField({ control, translateError }) {
 function DueDatePreview({ control, task }) {
   const { t } = useTranslation('reminders');
   const today = useToday();
-  const dueDate = previewDueDate(useWatch({ control }), task, today);
-  if (dueDate === null) return null;
+  const values = useWatch({ control });
+  const schedule = previewSchedule(values, task, useCompletionDates(task?.id), today);
+  if (schedule === null) return null;
+  const { dueDate, lastDone } = schedule;
   const isOverdue = dueDate < today;
   return (
     <Notice
       icon="bell-outline"
       tone={isOverdue ? 'warning' : 'accent'}
       title={t(isOverdue ? 'form.overdueSince' : 'form.nextDue', { date: formatDate(dueDate) })}
+      message={lastDone !== values.lastDone && t('form.laterHistoryDate', { date: formatDate(lastDone) })}
     />
   );
 }

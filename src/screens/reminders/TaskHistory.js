@@ -6,12 +6,11 @@ import { IconButton } from '../../components/common/IconButton.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { SectionHeader } from '../../components/common/SectionHeader.js';
 import { useServiceContext, useToday } from '../../context/ServiceContext.js';
-import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { formatDate } from '../../locales/formatters.js';
-import { listCompletionDates } from '../../services/reminders/reminders.js';
 import { countDaysBetween } from '../../services/reminders/schedule.js';
 import { deleteCompletion } from '../../services/reminders/tasks.js';
 import { showChangeToast } from './changeToast.js';
+import { useCompletionDates } from './reminderQueries.js';
 import { useReminderActions } from './useReminderActions.js';
 import { useSingleTapAction } from './useSingleTapAction.js';
 
@@ -42,7 +41,7 @@ export function TaskHistory({ task }) {
   const { markDone } = useReminderActions();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const { data: dates = [] } = useServiceQuery(listCompletionDates, [task.id], { topics: ['reminders'] });
+  const dates = useCompletionDates(task.id);
   const removeDate = useSingleTapAction(async (date) =>
     showChangeToast(context, 'removeDate', await deleteCompletion(context, task.id, date)),
   );

@@ -1,6 +1,7 @@
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { getNotificationStatus } from '../../services/reminders/notificationPermission.js';
-import { getReminder, listReminders } from '../../services/reminders/reminders.js';
+import { getReminder, listCompletionDates, listReminders } from '../../services/reminders/reminders.js';
+import { listUpkeepSuggestions } from '../../services/reminders/upkeep/upkeepSuggestions.js';
 
 // A reminder carries its product's name, and loses its page link when the manual is deleted.
 export const REMINDER_TOPICS = ['reminders', 'products', 'index'];
@@ -14,6 +15,16 @@ export function useReminder(reminderId) {
     topics: REMINDER_TOPICS,
     isEnabled: Boolean(reminderId),
   });
+}
+
+/** Returns the dates on which a task was done, latest first. */
+export function useCompletionDates(reminderId) {
+  const options = { topics: ['reminders'], isEnabled: Boolean(reminderId) };
+  return useServiceQuery(listCompletionDates, [reminderId], options).data ?? [];
+}
+
+export function useUpkeepSuggestions(productId) {
+  return useServiceQuery(listUpkeepSuggestions, [productId], { topics: ['reminders', 'manuals'] });
 }
 
 export function useNotificationStatus() {

@@ -21,11 +21,17 @@ export function useReminderActions() {
     navigation.navigate('ReminderDetail', { reminderId: reminder.id });
   }
 
+  /** A warranty is edited with its product. */
+  function openEditForm({ id, kind, productId }) {
+    if (kind === 'maintenance') navigation.navigate('TaskForm', { reminderId: id });
+    else navigation.navigate('ProductForm', { productId });
+  }
+
   /** Opens the page that a task or suggestion came from, or else asks the product's manuals. */
   function openInstructions({ productId, title, manualId, pageNumber, boxJson }) {
     if (manualId) navigation.navigate('ManualViewer', { manualId, pageNumber, box: JSON.parse(boxJson) });
     else openTab(navigation, 'Ask', { productId, question: title });
   }
 
-  return { markDone, snooze, openDetail, openInstructions };
+  return { markDone, snooze, openDetail, openEditForm, openInstructions };
 }

@@ -19,12 +19,16 @@ function parseTaskInput(context, input, storedLastDone) {
   throw new AppError('TASK_INVALID', `task input has invalid fields: ${fieldNames.join(', ')}`);
 }
 
-/** Returns the due date that a form's values give `task` (undefined if new), or null if the interval is invalid. */
-export function previewDueDate({ intervalDays: intervalInput, lastDone }, task, today) {
-  const intervalDays = parseIntervalDays(intervalInput);
+/**
+ * Returns what a form's values give `task` (undefined if new) as { dueDate, lastDone }, or null if the interval is
+ * invalid. The form's lastDone replaces only the first of completionDates, so the second can be the latest.
+ */
+export function previewSchedule(values, task, completionDates, today) {
+  const intervalDays = parseIntervalDays(values.intervalDays);
   if (intervalDays === null) return null;
-  if (task?.intervalDays === intervalDays && task.lastDone === lastDone) return task.dueDate;
-  return computeNextDueDate(lastDone ?? task?.creationDate ?? today, intervalDays);
+  if (task?.intervalDays === intervalDays && task.lastDone === values.lastDone) return task;
+  const lastDone = [values.lastDone, completionDates[1]].filter(Boolean).sort().pop() ?? null;
+  return { lastDone, dueDate: computeNextDueDate(lastDone ?? task?.creationDate ?? today, intervalDays) };
 }
 
 /** Sets lastDone to the latest completion, recomputes the due date, and clears the snooze. */

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addFilterTask, addWarrantyProduct } from '../../support/reminderFixtures.js';
 import { pressControl, renderApp } from '../../support/renderApp.js';
 import { addReadyManual } from '../../support/testManuals.js';
@@ -15,6 +15,11 @@ async function openFridge(options) {
   await pressControl(/Kelvo/);
 }
 
+async function openSuggestions() {
+  await openFridge();
+  await pressControl(/1 task found in your manual/);
+}
+
 test.each([
   ['2025-04-05', 'Active'],
   ['2026-02-17', 'Ends in 12 days'],
@@ -27,23 +32,26 @@ test.each([
 });
 
 test("adds the manual's upkeep as a task with its interval and page", async () => {
-  await openFridge();
+  await openSuggestions();
   await screen.findByText('“Replace the water filter every 6 months.”');
   await pressControl('Add “Replace the water filter”');
+  await pressControl('Done');
 
   expect(await screen.findByText('Every 180 days · page 2')).toBeOnTheScreen();
 });
 
 test('dismisses a suggestion', async () => {
-  await openFridge();
+  await openSuggestions();
   await pressControl('Dismiss “Replace the water filter”');
+  await pressControl('Done');
 
-  await waitFor(() => expect(screen.queryByText('Replace the water filter')).not.toBeOnTheScreen());
+  expect(await screen.findByText('No tasks yet')).toBeOnTheScreen();
 });
 
 test('"Show me how" opens the page that a task came from', async () => {
-  await openFridge();
+  await openSuggestions();
   await pressControl('Add “Replace the water filter”');
+  await pressControl('Done');
   await pressControl(/Every 180 days/);
   await pressControl(/Show me how/);
 

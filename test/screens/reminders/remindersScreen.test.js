@@ -17,7 +17,7 @@ async function openReminders(options) {
 
 async function openTask() {
   await openReminders({ seed: addFilterTask });
-  await pressControl(/Clean the filter/);
+  await pressControl('Clean the filter');
 }
 
 test('explains what to do if there are no reminders', async () => {
@@ -76,6 +76,32 @@ test("a double tap on Home's banner does not mark the following task done", asyn
   ]);
 });
 
+describe('the menu of an upcoming task', () => {
+  async function selectMenuAction(name) {
+    await openReminders({ controls: { today: '2025-03-20' }, seed: addFilterTask });
+    await pressControl('Options for Clean the filter · Dishwasher');
+    await pressControl(name);
+  }
+
+  test('marks it done', async () => {
+    await selectMenuAction('Mark done');
+
+    expect(await screen.findByText('Done. Next due 18 Jun 2025')).toBeOnTheScreen();
+  });
+
+  test('snoozes it', async () => {
+    await selectMenuAction('Snooze 7 days');
+
+    expect(await screen.findByText('Snoozed until 8 Apr 2025')).toBeOnTheScreen();
+  });
+
+  test('opens its form', async () => {
+    await selectMenuAction('Edit');
+
+    expect(await screen.findByRole('heading', { name: 'Edit task' })).toBeOnTheScreen();
+  });
+});
+
 test('marks a task done on an earlier date', async () => {
   await openTask();
   await pressControl(/Done on an earlier date/);
@@ -102,7 +128,7 @@ test('undoes the deletion of a task', async () => {
 
 test('reopens a warranty reminder that was marked done', async () => {
   await openReminders({ seed: addWarrantyProduct });
-  await pressControl(/Warranty ends/);
+  await pressControl('Warranty ends');
   await pressControl('Mark done');
   await pressControl('Remind me again');
 

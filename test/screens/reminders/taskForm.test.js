@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addProduct } from '../../../src/services/products/products.js';
+import { markReminderDone } from '../../../src/services/reminders/reminderActions.js';
 import { addFilterTask } from '../../support/reminderFixtures.js';
 import { fillDateField, fillField, pressControl, pressTab, renderApp } from '../../support/renderApp.js';
 
@@ -23,7 +24,7 @@ test('adds a task with a preset interval and a last done date', async () => {
   await fillDateField('Last done', '2025-03-01');
   await pressControl('Save task');
 
-  expect(await screen.findByRole('button', { name: /Descale/ })).toHaveTextContent(/^30MayDescaleKettle/);
+  expect(await screen.findByRole('button', { name: 'Descale' })).toHaveTextContent(/^30MayDescaleKettle/);
 });
 
 test('shows the due date before saving', async () => {
@@ -39,7 +40,7 @@ test('names each field that is missing or invalid', async () => {
   await pressControl('Save task');
 
   expect((await screen.findAllByRole('alert')).map((alert) => alert.props.children)).toEqual([
-    'Choose the product that this task is for.',
+    'Choose the product this task is for.',
     'Say what needs doing.',
     'Enter a whole number of days from 1 to 730.',
   ]);
@@ -68,4 +69,16 @@ test('edits the interval of a task', async () => {
   await pressControl('Save task');
 
   expect(await screen.findByText('Due 1 Jan 2026 · every 365 days')).toBeOnTheScreen();
+});
+
+test('counts from the history if the last done date is moved before an earlier entry', async () => {
+  await renderApp({
+    seed: async (context) => markReminderDone(context, (await addFilterTask(context)).id, '2025-03-01'),
+  });
+  await pressControl(/Clean the filter/);
+  await pressControl('Edit');
+  await fillDateField('Last done', '2024-12-01');
+
+  expect(await screen.findByText('Already overdue: it was due 1 Apr 2025')).toBeOnTheScreen();
+  expect(screen.getByText(/^Counted from 1 Jan 2025/)).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
@@ -6,8 +5,11 @@ import { ButtonRow } from '../../components/common/ButtonRow.js';
 import { Card } from '../../components/common/Card.js';
 import { showSuccessToast } from '../../components/common/feedback.js';
 import { ListRow } from '../../components/common/ListRow.js';
+import { Screen } from '../../components/common/Screen.js';
+import { StackHeader } from '../../components/common/ScreenHeader.js';
+import { QueryFallback, StateView } from '../../components/common/StateView.js';
+import { StyledText } from '../../components/common/StyledText.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
-import { joinDetails } from '../../locales/formatters.js';
 import {
   addSuggestedTask,
   dismissSuggestion,
@@ -15,10 +17,10 @@ import {
 } from '../../services/reminders/upkeep/upkeepSuggestions.js';
 import { SPACING } from '../../styles/tokens.js';
 import { ManualQuote } from './ManualQuote.js';
+import { KIND_ICONS } from './reminderLabels.js';
+import { useUpkeepSuggestions } from './reminderQueries.js';
 import { useReminderActions } from './useReminderActions.js';
 import { useSingleTapAction } from './useSingleTapAction.js';
-
-const COLLAPSED_COUNT = 2;
 
 function SuggestionCard({ suggestion, onAdd, onDismiss }) {
   const { t } = useTranslation('reminders');
@@ -27,9 +29,9 @@ function SuggestionCard({ suggestion, onAdd, onDismiss }) {
   return (
     <Card style={styles.card}>
       <ListRow
-        icon="lightbulb-on-outline"
+        icon={KIND_ICONS.maintenance}
         title={title}
-        subtitle={joinDetails(t('suggestions.label'), t('intervalInline', { count: intervalDays }))}
+        subtitle={t('interval', { count: intervalDays })}
       />
       <ManualQuote source={suggestion} onPress={() => openInstructions(suggestion)} />
       <ButtonRow>
@@ -55,12 +57,12 @@ function SuggestionCard({ suggestion, onAdd, onDismiss }) {
 }
 
 /** The upkeep found in a product's manuals, each to add or dismiss. */
-export function UpkeepSuggestions({ suggestions }) {
+export function UpkeepSuggestionsScreen({ navigation, route }) {
   const { t } = useTranslation('reminders');
   const context = useServiceContext();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleSuggestions = isExpanded ? suggestions : suggestions.slice(0, COLLAPSED_COUNT);
-  const hiddenCount = suggestions.length - visibleSuggestions.length;
+  const { productId, productName } = route.params;
+  const query = useUpkeepSuggestions(productId);
+  const suggestions = query.data;
 
   const handleAdd = useSingleTapAction(async (suggestion) => {
     const reminderId = await addSuggestedTask(context, suggestion);
@@ -74,8 +76,22 @@ export function UpkeepSuggestions({ suggestions }) {
   });
 
   return (
-    <>
-      {visibleSuggestions.map((suggestion) => (
+    <Screen header={<StackHeader title={t('suggestions.title')} subtitle={productName} />}>
+      {!suggestions && <QueryFallback query={query} />}
+      {suggestions?.length === 0 && (
+        <StateView
+          icon="check-all"
+          tone="success"
+          title={t('suggestions.emptyTitle')}
+          message={t('suggestions.emptyMessage')}
+        >
+          <Button label={t('actions.done')} onPress={navigation.goBack} />
+        </StateView>
+      )}
+      {suggestions?.length > 0 && (
+        <StyledText color="textSecondary">{t('suggestions.introduction')}</StyledText>
+      )}
+      {suggestions?.map((suggestion) => (
         <SuggestionCard
           key={suggestion.suggestionKey}
           suggestion={suggestion}
@@ -83,16 +99,7 @@ export function UpkeepSuggestions({ suggestions }) {
           onDismiss={handleDismiss}
         />
       ))}
-      {hiddenCount > 0 && (
-        <Button
-          isCompact
-          variant="text"
-          icon="chevron-down"
-          label={t('suggestions.showMore', { hiddenCount })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </>
+    </Screen>
   );
 }
 
