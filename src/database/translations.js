@@ -20,17 +20,18 @@ export function insertPageTranslation(database, page, targetLanguage, blocks) {
 }
 
 /**
- * Returns { productId, language } for the ready manuals that have no section in `language`.
+ * Returns the languages of the ready manuals of productIds that have no section in `language`.
  * A section has at least half as many pages as the manual's main language, which excludes a stray page.
  */
-export function selectForeignManuals(database, language) {
-  return database.selectRows(
-    `SELECT DISTINCT productId, language FROM manuals
-     WHERE status = 'ready' AND language <> ? AND (
+export async function selectForeignLanguages(database, productIds, language) {
+  const rows = await database.selectRows(
+    `SELECT DISTINCT language FROM manuals
+     WHERE productId IN (SELECT value FROM json_each(?)) AND status = 'ready' AND language <> ? AND (
        SELECT 2 * TOTAL(pages.language = ?) < MAX(1, TOTAL(pages.language = manuals.language))
        FROM manualPages AS pages WHERE pages.manualId = manuals.id
      )
      ORDER BY createdAt`,
-    [language, language],
+    [JSON.stringify(productIds), language, language],
   );
+  return rows.map((row) => row.language);
 }

@@ -1,4 +1,4 @@
-import { selectProducts } from '../../database/products.js';
+import { selectProduct } from '../../database/products.js';
 import {
   deleteQuestionRow,
   insertQuestion,
@@ -17,10 +17,12 @@ export const HISTORY_PAGE_SIZE = 20;
 /** Saves `question` without the passages of products that were deleted meanwhile. Returns it, or null. */
 async function saveQuestion(context, question) {
   const savedQuestion = await context.database.runTransaction(async (transaction) => {
-    const productIds = (await selectProducts(transaction)).map((product) => product.id);
-    const passages = question.passages.filter((passage) => productIds.includes(passage.productId));
-    const isScopeDeleted = question.productId !== null && !productIds.includes(question.productId);
-    if (isScopeDeleted || (passages.length === 0 && question.passages.length > 0)) return null;
+    if (question.productId !== null && !(await selectProduct(transaction, question.productId))) return null;
+    const passages = [];
+    for (const passage of question.passages) {
+      if (await selectProduct(transaction, passage.productId)) passages.push(passage);
+    }
+    if (passages.length === 0 && question.passages.length > 0) return null;
     await insertQuestion(transaction, { ...question, passages });
     return selectQuestion(transaction, question.id);
   });

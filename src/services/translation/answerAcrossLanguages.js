@@ -1,5 +1,5 @@
 import { selectReadyManualIndexes } from '../../database/manualIndexes.js';
-import { selectForeignManuals } from '../../database/translations.js';
+import { selectForeignLanguages } from '../../database/translations.js';
 import { answerQuestion } from '../answers/answerQuestion.js';
 import { answerErrorCodeQuestion } from '../answers/errorCodeAnswer.js';
 import { narrowScope } from '../answers/search/productScope.js';
@@ -34,14 +34,13 @@ async function planTranslatedSearch(context, { text, productId }) {
     indexes.flatMap((index) => index.languages),
   );
   const scopeIndexes = narrowScope(indexes, text, sourceLanguage).indexes;
-  const foreignLanguages = (await selectForeignManuals(context.database, sourceLanguage))
-    .filter((manual) => scopeIndexes.some((index) => index.productId === manual.productId))
-    .map((manual) => manual.language);
+  const productIds = scopeIndexes.map((index) => index.productId);
+  const foreignLanguages = await selectForeignLanguages(context.database, productIds, sourceLanguage);
   const [{ productId: firstProductId, name }] = scopeIndexes;
   const isOneProduct = scopeIndexes.every((index) => index.productId === firstProductId);
   return {
     sourceLanguage,
-    targetLanguages: [...new Set(foreignLanguages)].filter(isSupportedLanguage),
+    targetLanguages: foreignLanguages.filter(isSupportedLanguage),
     product: isOneProduct ? { id: firstProductId, name } : null,
   };
 }
