@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { importManualFile } from '../../../src/services/manuals/importManualFile.js';
+import { addProduct } from '../../../src/services/products/products.js';
 import { declineLanguagePacks } from '../../../src/services/translation/languagePacks.js';
 import { setTargetLanguage } from '../../../src/services/translation/languages.js';
 import {
@@ -7,6 +9,7 @@ import {
   addProductWithManual,
 } from '../../support/askFixtures.js';
 import { pressControl } from '../../support/renderApp.js';
+import { createPickedPdf, suspendCall } from '../../support/testManuals.js';
 import { renderTranslatedPage } from '../../support/translationScreen.js';
 
 const ORIGINAL_TEXT = 'Stellen Sie eine Tasse unter den Auslauf und drücken Sie die Taste.';
@@ -74,6 +77,23 @@ describe('a page that is not translated', () => {
 
     expect(await screen.findByText('No text on this page')).toBeOnTheScreen();
   });
+});
+
+test('a page that has not been read yet says so until its translation is ready', async () => {
+  const { seeded: suspension } = await renderTranslatedPage({
+    async seed(context) {
+      await context.manualQueue.stop();
+      await context.translator.downloadLanguagePack('de');
+      const { id: productId } = await addProduct(context, { name: 'Coffee machine' });
+      const file = createPickedPdf([ORIGINAL_TEXT], 'Bedienungsanleitung.pdf');
+      await importManualFile(context, { productId, file });
+      return suspendCall(context.pdfReader, 'extractPageLayout', 1);
+    },
+  });
+
+  expect(await screen.findByText('This page hasn’t been read yet')).toBeOnTheScreen();
+  suspension.resume();
+  expect(await screen.findByText(TRANSLATED_TEXT)).toBeOnTheScreen();
 });
 
 describe('a missing language pack', () => {
