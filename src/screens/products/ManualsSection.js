@@ -9,6 +9,7 @@ import { ConfirmSheet } from '../../components/common/ConfirmSheet.js';
 import { playSuccessHaptic } from '../../components/common/feedback.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { SectionHeader } from '../../components/common/SectionHeader.js';
+import { QueryFallback } from '../../components/common/StateView.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
@@ -50,7 +51,8 @@ export function ManualsSection({ product }) {
   const context = useServiceContext();
   const navigation = useNavigation();
   const productId = product.id;
-  const { data: manuals } = useServiceQuery(listProductManuals, [productId], { topics: ['manuals'] });
+  const manualsQuery = useServiceQuery(listProductManuals, [productId], { topics: ['manuals'] });
+  const manuals = manualsQuery.data;
   const { data: codes = [] } = useServiceQuery(listErrorCodes, [productId], { topics: ['index', 'manuals'] });
   const [openSheet, setOpenSheet] = useState(null);
   const [manualIdToDelete, setManualIdToDelete] = useState(null);
@@ -75,6 +77,7 @@ export function ManualsSection({ product }) {
     <>
       <SectionHeader title={t('manuals.title')} addLabel={t('manuals.add')} onAdd={openSources} />
       <FileCheckNotice fileCheck={fileCheck} />
+      {manualsQuery.isError && <QueryFallback query={manualsQuery} />}
       {manuals?.length === 0 && <NoManualCard product={product} />}
       {manuals?.length > 0 && (
         <RowCard>

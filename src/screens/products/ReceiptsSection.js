@@ -8,6 +8,7 @@ import { showSuccessToast } from '../../components/common/feedback.js';
 import { getTileShape, IconTile } from '../../components/common/IconTile.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { SectionHeader } from '../../components/common/SectionHeader.js';
+import { QueryFallback } from '../../components/common/StateView.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { formatDate } from '../../locales/formatters.js';
@@ -38,7 +39,8 @@ export function ReceiptsSection({ product }) {
   const { t } = useTranslation('products');
   const context = useServiceContext();
   const productId = product.id;
-  const { data: receipts } = useServiceQuery(listReceipts, [productId], { topics: ['products'] });
+  const receiptsQuery = useServiceQuery(listReceipts, [productId], { topics: ['products'] });
+  const receipts = receiptsQuery.data;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function saveReceipt(file) {
@@ -58,18 +60,22 @@ export function ReceiptsSection({ product }) {
         addLabel={t('receipts.add')}
         onAdd={() => setIsSheetVisible(true)}
       />
-      <RowCard>
-        {receipts?.length === 0 && (
-          <ListRow
-            icon="receipt-text-outline"
-            title={t('receipts.emptyTitle')}
-            subtitle={t('receipts.emptyMessage')}
-          />
-        )}
-        {receipts?.map((receipt) => (
-          <ReceiptRow key={receipt.id} receipt={receipt} productName={product.name} />
-        ))}
-      </RowCard>
+      {receiptsQuery.isError && <QueryFallback query={receiptsQuery} />}
+      {receipts && (
+        <RowCard>
+          {receipts.length === 0 && (
+            <ListRow
+              icon="receipt-text-outline"
+              title={t('receipts.emptyTitle')}
+              subtitle={t('receipts.emptyMessage')}
+              onPress={() => setIsSheetVisible(true)}
+            />
+          )}
+          {receipts.map((receipt) => (
+            <ReceiptRow key={receipt.id} receipt={receipt} productName={product.name} />
+          ))}
+        </RowCard>
+      )}
       <ActionSheet
         isVisible={isSheetVisible}
         title={t('receipts.addTitle')}
