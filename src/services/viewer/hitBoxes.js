@@ -1,11 +1,5 @@
 import { rotateBox, unrotateBox } from '../indexing/reading/boxes.js';
-import {
-  collapseWhitespace,
-  createSearchText,
-  findMatchOffsets,
-  foldQuery,
-  foldSearchText,
-} from './searchText.js';
+import { collapseWhitespace, createQueryPattern, createSearchText, foldSearchText } from './searchText.js';
 
 // A layout has one box a line, so positions inside a line are estimated from sans-serif widths, in ems.
 const CHARACTER_WIDTHS = [
@@ -52,10 +46,12 @@ function sliceLineBox(line, { start, end }, rotation) {
 
 /** Returns, for each hit on the page in the order of searchManual, its boxes: one for each line it touches. */
 export function findHitBoxes({ lines, rotation = 0 }, query) {
-  const foldedQuery = foldQuery(query);
+  const pattern = createQueryPattern(query);
+  if (!pattern) return [];
   const { text, lineOffsets } = createSearchText(lines);
-  return findMatchOffsets(text, foldedQuery).map((hitStart) => {
-    const hitEnd = hitStart + foldedQuery.length;
+  return [...text.matchAll(pattern)].map((match) => {
+    const hitStart = match.index;
+    const hitEnd = hitStart + match[0].length;
     return lines.flatMap((line, index) => {
       const lineStart = lineOffsets[index];
       const lineEnd = lineOffsets[index + 1] ?? text.length;

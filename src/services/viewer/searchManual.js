@@ -1,7 +1,7 @@
 import { selectManual } from '../../database/manuals.js';
 import { selectPageLayoutBatch } from '../../database/pageLayouts.js';
 import { createYieldControl } from '../yieldControl.js';
-import { createSearchText, findMatchOffsets, foldQuery } from './searchText.js';
+import { createQueryPattern, createSearchText } from './searchText.js';
 
 const PAGE_BATCH_SIZE = 50;
 
@@ -51,12 +51,12 @@ function getPageTexts(context, manual) {
  * accents, ligatures, hyphens and line breaks.
  */
 export async function searchManual(context, manualId, query) {
-  const foldedQuery = foldQuery(query);
+  const pattern = createQueryPattern(query);
   const manual = await selectManual(context.database, manualId);
-  if (!manual || foldedQuery === '') return [];
+  if (!manual || !pattern) return [];
   const pageTexts = await getPageTexts(context, manual);
   return pageTexts.flatMap(({ pageNumber, text }) =>
-    findMatchOffsets(text, foldedQuery).map((_, indexOnPage) => ({ pageNumber, indexOnPage })),
+    (text.match(pattern) ?? []).map((_, indexOnPage) => ({ pageNumber, indexOnPage })),
   );
 }
 

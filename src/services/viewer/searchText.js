@@ -1,9 +1,10 @@
 import { foldText } from '../foldText.js';
 
-// Hyphens are ignored, so "DW640" finds "DW-640" and a word that is split across lines is still found.
-const HYPHEN_PATTERN = /[-\u00ad\u2010\u2011]/g;
+const HYPHEN_PATTERN = /[\u00ad\u2010\u2011]/g;
 const APOSTROPHE_PATTERN = /[\u2018\u2019\u02bc]/g;
 const WHITESPACE_PATTERN = /\s+/g;
+const WORD_SEPARATOR_PATTERN = /[ -]/;
+const REGEX_SYNTAX_PATTERN = /[\\^$.*+?()[\]{}|]/;
 // A line runs on without a space after a hyphenated word, and in Chinese and Japanese.
 const RUN_ON_LINE_PATTERN = /(\S[-\u00ad\u2010\u2011]|[\u3000-\u9fff])$/;
 
@@ -12,11 +13,20 @@ export function collapseWhitespace(text) {
 }
 
 export function foldSearchText(text) {
-  return foldText(text).replace(HYPHEN_PATTERN, '').replace(APOSTROPHE_PATTERN, "'");
+  return foldText(text).replace(HYPHEN_PATTERN, '-').replace(APOSTROPHE_PATTERN, "'");
 }
 
-export function foldQuery(query) {
-  return foldSearchText(collapseWhitespace(query)).trim();
+function createWordSource(word) {
+  return [...word].map((character) => character.replace(REGEX_SYNTAX_PATTERN, '\\$&')).join('-?');
+}
+
+/**
+ * Returns a pattern for folded text, or null if `query` holds no word. A word may be hyphenated anywhere, and
+ * words may be joined by a space, a hyphen or nothing: "rinse aid" finds "rinse-aid", and "DW640" finds "DW-640".
+ */
+export function createQueryPattern(query) {
+  const words = foldSearchText(collapseWhitespace(query)).split(WORD_SEPARATOR_PATTERN).filter(Boolean);
+  return words.length > 0 ? new RegExp(words.map(createWordSource).join('[ -]{0,3}'), 'g') : null;
 }
 
 /** Joins a page's lines into one folded text. `lineOffsets` holds each line's start offset in that text. */
@@ -29,16 +39,4 @@ export function createSearchText(lines) {
     text += foldSearchText(lineText) + (RUN_ON_LINE_PATTERN.test(lineText) ? '' : ' ');
   }
   return { text, lineOffsets };
-}
-
-/** Returns the start offsets of the non-overlapping matches. Both arguments must be folded. */
-export function findMatchOffsets(text, foldedQuery) {
-  const offsets = [];
-  if (foldedQuery === '') return offsets;
-  let offset = text.indexOf(foldedQuery);
-  while (offset !== -1) {
-    offsets.push(offset);
-    offset = text.indexOf(foldedQuery, offset + foldedQuery.length);
-  }
-  return offsets;
 }
