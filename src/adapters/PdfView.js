@@ -1,31 +1,29 @@
 import { useEffect, useRef, useState } from 'react';
-import { I18nManager, StyleSheet } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
 const MAX_SCALE = 5;
 
-/** Shows the PDF at `uri` one page at a time, or `fallback` if the system's renderer cannot open it. */
-export function PdfView({ uri, pageNumber, onPageChange, backgroundColor, accessibilityLabel, fallback }) {
+function NativePdf({ uri, pageNumber, onPageChange, onError, accessibilityLabel, style }) {
   const pdfRef = useRef(null);
   // Android reloads the document whenever a prop changes, so later pages are set through the ref.
   const [initialPageNumber] = useState(pageNumber);
   const nativePageNumber = useRef(pageNumber);
-  const [status, setStatus] = useState('loading');
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    if (status !== 'loaded' || pageNumber === nativePageNumber.current) return;
+    if (!isLoaded || pageNumber === nativePageNumber.current) return;
     nativePageNumber.current = pageNumber;
     pdfRef.current.setPage(pageNumber);
-  }, [status, pageNumber]);
+  }, [isLoaded, pageNumber]);
 
   function handlePageChanged(changedPageNumber) {
     // While it loads, the native view can report page 1 before it moves to initialPageNumber.
-    if (status !== 'loaded') return;
+    if (!isLoaded) return;
     nativePageNumber.current = changedPageNumber;
     onPageChange(changedPageNumber);
   }
 
-  if (status === 'failed') return fallback;
   return (
     <Pdf
       ref={pdfRef}
@@ -39,14 +37,35 @@ export function PdfView({ uri, pageNumber, onPageChange, backgroundColor, access
       showsHorizontalScrollIndicator={false}
       accessibilityLabel={accessibilityLabel}
       renderActivityIndicator={() => null}
-      onLoadComplete={() => setStatus('loaded')}
+      onLoadComplete={() => setIsLoaded(true)}
       onPageChanged={handlePageChanged}
-      onError={() => setStatus('failed')}
-      style={[styles.document, { backgroundColor }]}
+      onError={onError}
+      style={style}
     />
   );
 }
 
+/** Shows the PDF at `uri` one page at a time, or `fallback` if the system's renderer cannot open it. */
+export function PdfView({ backgroundColor, fallback, ...props }) {
+  const [layout, setLayout] = useState(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (hasFailed) return fallback;
+  return (
+    <View testID="pdf-frame" style={styles.frame} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
+      {layout && (
+        <NativePdf
+          {...props}
+          // iOS forgets swiped pages when it is resized or a prop changes, so each change mounts a new view.
+          key={[layout.width, layout.height, backgroundColor, props.accessibilityLabel].join()}
+          onError={() => setHasFailed(true)}
+          style={{ width: layout.width, height: layout.height, backgroundColor }}
+        />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  document: { flex: 1 },
+  frame: { flex: 1 },
 });

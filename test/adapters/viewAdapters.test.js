@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
 import { createViewAdapters } from '../../src/adapters/viewAdapters.js';
@@ -44,8 +44,17 @@ describe('PdfView', () => {
     );
   }
 
-  function renderLoadedPdf(pageNumber) {
+  function resizePdf(height) {
+    fireEvent(screen.getByTestId('pdf-frame'), 'layout', { nativeEvent: { layout: { width: 390, height } } });
+  }
+
+  function renderPdf(pageNumber) {
     render(createPdfView(pageNumber));
+    resizePdf(600);
+  }
+
+  function renderLoadedPdf(pageNumber) {
+    renderPdf(pageNumber);
     act(() => mockPdf.props.onLoadComplete());
   }
 
@@ -57,7 +66,7 @@ describe('PdfView', () => {
   });
 
   test('applies a page that was chosen while the document loaded', () => {
-    render(createPdfView(3));
+    renderPdf(3);
     screen.rerender(createPdfView(9));
     act(() => mockPdf.props.onLoadComplete());
     expect(mockPdf.setPage.mock.calls).toEqual([[9]]);
@@ -71,14 +80,22 @@ describe('PdfView', () => {
     expect(mockPdf.setPage).not.toHaveBeenCalled();
   });
 
+  test('reopens at the swiped page when it is resized', () => {
+    renderLoadedPdf(3);
+    mockPdf.props.onPageChanged(4);
+    screen.rerender(createPdfView(4));
+    resizePdf(520);
+    expect(mockPdf.props.page).toBe(4);
+  });
+
   test('ignores a page that is reported during loading', () => {
-    render(createPdfView(3));
+    renderPdf(3);
     mockPdf.props.onPageChanged(1);
     expect(onPageChange).not.toHaveBeenCalled();
   });
 
   test('shows the fallback if the document cannot be opened', () => {
-    render(createPdfView(1));
+    renderPdf(1);
     act(() => mockPdf.props.onError(new Error('Load pdf failed')));
     expect(screen.getByText('Images')).toBeOnTheScreen();
   });
