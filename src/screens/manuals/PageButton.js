@@ -27,6 +27,7 @@ export const PageButton = memo(function PageButton({
   return (
     <Touchable
       label={t(isHardToRead ? 'pages.hardToReadPage' : 'pages.page', { pageNumber })}
+      testID="page-button"
       aria-current={isCurrent}
       accessibilityState={{ selected: isCurrent }}
       onPress={() => onSelectPage(pageNumber)}

@@ -12,7 +12,7 @@ const MIN_CELL_WIDTH = 84;
 // A cell holds a portrait thumbnail and one line of text.
 const THUMBNAIL_HEIGHT_RATIO = 1.35;
 const NUMBER_HEIGHT = 30;
-const MOUNTED_SCREEN_COUNT = 3;
+const MOUNTED_SCREEN_COUNT = 2;
 const VISIBLE_ROW_COUNT = 5;
 
 function GoToPageField({ pageCount, onSelectPage }) {

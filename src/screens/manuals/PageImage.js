@@ -7,6 +7,7 @@ import { Icon } from '../../components/common/Icon.js';
 import { StyledText } from '../../components/common/StyledText.js';
 import { usePalette } from '../../context/PaletteContext.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
+import { rotateSize } from '../../services/indexing/reading/boxes.js';
 import { getPageImageUri } from '../../services/manuals/pageImages.js';
 import { findHitBoxes } from '../../services/viewer/hitBoxes.js';
 import { getPageLayout } from '../../services/viewer/viewerPages.js';
@@ -16,7 +17,19 @@ import { getPageTopics } from './pageTopics.js';
 
 const A4_SIZE = { width: 210, height: 297 };
 
-/** One page, as large as fits `bounds`. */
+function RenderFailure() {
+  const { t } = useTranslation('viewer');
+  return (
+    <>
+      <Icon name="image-broken-variant" color="textOnPaper" size={40} />
+      <StyledText color="textOnPaper" isCentered style={styles.failure}>
+        {t('pages.renderFailed')}
+      </StyledText>
+    </>
+  );
+}
+
+/** One page, as large as fits `bounds`. A photo that was taken sideways or upside down is shown upright. */
 export function PageImage({ manual, pageNumber, bounds, isCurrent, query, currentHitIndex, citationBox }) {
   const { t } = useTranslation('viewer');
   const palette = usePalette();
@@ -24,12 +37,16 @@ export function PageImage({ manual, pageNumber, bounds, isCurrent, query, curren
   const uriQuery = useServiceQuery(getPageImageUri, [{ manualId: manual.id, pageNumber, size: 'full' }], {
     topics: ['index'],
   });
-  const { data: layout } = useServiceQuery(getPageLayout, [manual.id, pageNumber], {
+  const layoutQuery = useServiceQuery(getPageLayout, [manual.id, pageNumber], {
     topics: getPageTopics(manual),
     keepsPreviousData: true,
   });
-  const { width, height } = imageSize ?? layout ?? A4_SIZE;
-  const size = fitContainer(width / height, bounds);
+  const layout = layoutQuery.data;
+  const rotation = manual.fileType === 'images' ? (layout?.rotation ?? 0) : 0;
+  const uprightSize = rotateSize(imageSize ?? layout ?? A4_SIZE, rotation);
+  const frameSize = fitContainer(uprightSize.width / uprightSize.height, bounds);
+  const unrotatedSize = rotateSize(frameSize, rotation);
+  const isLoading = uriQuery.isPending || layoutQuery.isPending;
   const labelKey = citationBox ? 'pages.citedPage' : 'pages.position';
 
   return (
@@ -40,19 +57,12 @@ export function PageImage({ manual, pageNumber, bounds, isCurrent, query, curren
         uriQuery.isError ? t('pages.renderFailed') : t(labelKey, { pageNumber, pageCount: manual.pageCount })
       }
       aria-hidden={!isCurrent}
-      style={[styles.page, size, { backgroundColor: palette.paper, boxShadow: palette.cardShadow }]}
+      style={[styles.page, frameSize, { backgroundColor: palette.paper, boxShadow: palette.cardShadow }]}
     >
-      {uriQuery.isPending && <ActivityIndicator aria-hidden color={palette.accentFill} />}
-      {uriQuery.isError && (
-        <>
-          <Icon name="image-broken-variant" color="textOnPaper" size={40} />
-          <StyledText color="textOnPaper" isCentered style={styles.failure}>
-            {t('pages.renderFailed')}
-          </StyledText>
-        </>
-      )}
-      {uriQuery.isSuccess && (
-        <>
+      {isLoading && <ActivityIndicator aria-hidden color={palette.accentFill} />}
+      {!isLoading && uriQuery.isError && <RenderFailure />}
+      {!isLoading && uriQuery.isSuccess && (
+        <View testID="page-image" style={[unrotatedSize, { transform: [{ rotate: `${rotation}deg` }] }]}>
           <Image
             source={{ uri: uriQuery.data }}
             accessibilityLabel=""
@@ -60,16 +70,16 @@ export function PageImage({ manual, pageNumber, bounds, isCurrent, query, curren
             // Zooming needs the full resolution.
             allowDownscaling={false}
             contentFit="fill"
-            onLoad={({ source }) => setImageSize(source)}
+            onLoad={({ source }) => setImageSize({ width: source.width, height: source.height })}
             style={styles.image}
           />
           <PageMarks
-            size={size}
+            size={unrotatedSize}
             hitBoxes={layout ? findHitBoxes(layout, query) : []}
             currentHitIndex={currentHitIndex}
             citationBox={citationBox}
           />
-        </>
+        </View>
       )}
     </View>
   );

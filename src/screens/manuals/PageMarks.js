@@ -2,20 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { usePalette } from '../../context/PaletteContext.js';
 
-const HIT_PADDING = 1.5;
+const HIT_PADDING = { x: 1.5, y: 1 };
 const HIT_RADIUS = 3;
 const HIT_OPACITY = 0.75;
-const CITATION_PADDING = 6;
-const CITATION_RADIUS = 6;
-const CITATION_FILL_OPACITY = 0.07;
-const CITATION_STROKE_WIDTH = 2.5;
+// More vertical padding would put the stroke through the neighbouring lines of small print.
+const CITATION_PADDING = { x: 6, y: 2 };
+const CITATION_RADIUS = 4;
+const CITATION_FILL_OPACITY = 0.1;
+const CITATION_STROKE_WIDTH = 1.5;
 
 function scaleBox(box, size, padding) {
   return {
-    x: box.x * size.width - padding,
-    y: box.y * size.height - padding,
-    width: box.width * size.width + 2 * padding,
-    height: box.height * size.height + 2 * padding,
+    x: box.x * size.width - padding.x,
+    y: box.y * size.height - padding.y,
+    width: box.width * size.width + 2 * padding.x,
+    height: box.height * size.height + 2 * padding.y,
   };
 }
 
@@ -35,6 +36,7 @@ export function PageMarks({ size, hitBoxes, currentHitIndex, citationBox }) {
               rx={HIT_RADIUS}
               fill={hitIndex === currentHitIndex ? palette.currentSearchHit : palette.searchHit}
               fillOpacity={HIT_OPACITY}
+              stroke={hitIndex === currentHitIndex ? palette.accentFill : 'none'}
             />
           )),
         )}

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, I18nManager, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/PaletteContext.js';
@@ -9,7 +9,7 @@ import { PageButton } from './PageButton.js';
 
 const CELL_WIDTH = 50;
 // Each mounted thumbnail renders its page, so few are mounted off screen and a long jump is not animated.
-const MOUNTED_SCREEN_COUNT = 3;
+const MOUNTED_SCREEN_COUNT = 2;
 const MAX_ANIMATED_PAGE_DISTANCE = 8;
 
 function getCellLayout(_, index) {
@@ -41,6 +41,8 @@ export function ThumbnailStrip({ manual, pageNumber, hardToReadPageNumbers, onSe
       style={[
         styles.strip,
         {
+          // FlatList computes its offsets for this direction.
+          direction: I18nManager.isRTL ? 'rtl' : 'ltr',
           backgroundColor: palette.surface,
           borderColor: palette.outline,
           paddingBottom: insets.bottom + SPACING.tiny,

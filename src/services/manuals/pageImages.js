@@ -1,3 +1,4 @@
+import { getUnixTime } from 'date-fns/getUnixTime';
 import PQueue from 'p-queue';
 import { selectManualPage } from '../../database/manualPages.js';
 import { selectManual } from '../../database/manuals.js';
@@ -9,17 +10,25 @@ import { requireManual } from './manualRows.js';
 import { withTemporaryFile } from './temporaryFile.js';
 
 const MAX_DIMENSIONS = { thumbnail: 320, full: 2000 };
-// The page on screen renders before the thumbnails that are waiting.
-const PRIORITIES = { thumbnail: 0, full: 1 };
 const renderQueue = new PQueue({ concurrency: 1 });
+// Larger than any Unix time in seconds.
+const PRIORITY_OFFSETS = { thumbnail: 0, full: 1e10 };
+const ROTATIONS = [0, 90, 180, 270];
 
-// The name follows the photo, not the page number, so that no image cache shows a retaken page's old photo.
-function getThumbnailPath(context, manualId, imagePath) {
-  return `${getManualCacheDirectory(context, manualId)}/${imagePath.split('/').pop()}`;
+/** Full pages render before thumbnails, and the latest second's requests first: older ones have scrolled away. */
+function computePriority({ clock }, size) {
+  return PRIORITY_OFFSETS[size] + getUnixTime(clock.getCurrentTime());
 }
 
-export function deleteThumbnail(context, manualId, imagePath) {
-  return context.fileStore.deleteFile(getThumbnailPath(context, manualId, imagePath));
+// The name follows the photo, not the page number, so that no image cache shows a retaken page's old photo.
+function getThumbnailPath(context, manualId, imagePath, rotation) {
+  return `${getManualCacheDirectory(context, manualId)}/${rotation}-${imagePath.split('/').pop()}`;
+}
+
+export async function deleteThumbnail(context, manualId, imagePath) {
+  for (const rotation of ROTATIONS) {
+    await context.fileStore.deleteFile(getThumbnailPath(context, manualId, imagePath, rotation));
+  }
 }
 
 /** Returns the URI of `cachePath`, which `render(outputPath)` fills on first use. */
@@ -38,7 +47,7 @@ async function getCachedImageUri(context, { manualId, cachePath, size }, render)
 
   if (!(await isCached())) {
     await renderQueue.add(() => withTemporaryFile(context, 'jpg', renderToCache), {
-      priority: PRIORITIES[size],
+      priority: computePriority(context, size),
     });
   }
   return fileStore.getFileUri(cachePath);
@@ -60,11 +69,12 @@ export async function getPageImageUri(context, { manualId, pageNumber, size }) {
     );
   }
 
-  const { imagePath } = await selectManualPage(context.database, manualId, pageNumber);
+  const { imagePath, layout } = await selectManualPage(context.database, manualId, pageNumber);
   const photoUri = await getLibraryFileUri(context, imagePath);
   if (size === 'full') return photoUri;
-  const cachePath = getThumbnailPath(context, manualId, imagePath);
+  const rotation = layout?.rotation ?? 0;
+  const cachePath = getThumbnailPath(context, manualId, imagePath, rotation);
   return getCachedImageUri(context, { manualId, cachePath, size }, (outputPath) =>
-    convertImage(context, photoUri, outputPath, { maxDimension }),
+    convertImage(context, photoUri, outputPath, { maxDimension, rotation }),
   );
 }

@@ -91,6 +91,15 @@ test('retakes a page that is hard to read', async () => {
   expect(await screen.findByText(SALT_PAGE)).toBeOnTheScreen();
 });
 
+test('shows a photo that was taken sideways upright', async () => {
+  await openManualViewer(async (context, productId) => {
+    const imagePaths = await storePageImages(context, [`${FILTER_PAGE}\n${SALT_PAGE}`], { rotation: 90 });
+    const { id } = await savePhotoPages(context, { productId, title: 'User manual', imagePaths });
+    await waitForManual(context, id);
+  });
+  expect(await screen.findByTestId('page-image')).toHaveStyle({ transform: [{ rotate: '90deg' }] });
+});
+
 test('keeps the pages of a failed manual viewable', async () => {
   await openFailedManual();
   expect(await screen.findByRole('img', { name: 'Page 1 of 1' })).toBeOnTheScreen();
