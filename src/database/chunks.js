@@ -44,7 +44,8 @@ export async function insertChunks(transaction, { manualId, firstChunkId }, chun
 /** Every term is quoted, so that none is read as FTS5 syntax. */
 function formatPhraseQuery(phrase) {
   const quotedTerms = phrase.split(' ').map((term) => `"${term.replaceAll('"', '""')}"`);
-  return `NEAR(${quotedTerms.join(' ')}, ${MAX_PHRASE_GAP})`;
+  // NEAR counts all terms between the first and the last, the phrase's own included.
+  return `NEAR(${quotedTerms.join(' ')}, ${MAX_PHRASE_GAP + Math.max(0, quotedTerms.length - 2)})`;
 }
 
 /**

@@ -7,8 +7,7 @@ const MAX_SUGGESTION_COUNT = 4;
 const MAX_ATTEMPT_COUNT = 12;
 const MAX_HEADING_LENGTH = 45;
 const HEADING_MARKUP_PATTERN = /^[\d.)\s<[-]+|[\s.>\]]+$/g;
-const UNSUITABLE_HEADING_PATTERN = /[\d:;,.!+•|/(]|^.{0,3}$|\s(a|an|and|for|of|the|to|your)$/i;
-const MIN_SCORE = 2;
+const UNSUITABLE_HEADING_PATTERN = /[\d:;,.!+•|/(]|^.{0,3}$|\s(a|an|for|of|the|to|your)$|\sand\b/i;
 // These two are tested against the folded heading.
 const BOILERPLATE_PATTERN =
   /warning|caution|danger|^note|important|safety (in|pre)|content|index|introduction|general|dear|warnung|achtung|vorsicht|hinweis|inhalt|avertissement|attention|remarque|sommaire|consignes/;
@@ -52,15 +51,10 @@ async function listCandidates(context, { manualId, languages }) {
     .filter(({ heading }) => !BOILERPLATE_PATTERN.test(foldText(heading)))
     .map(({ heading, hasSteps }) => {
       const text = phraseQuestion(heading, language);
-      const qualities = [
-        hasSteps,
-        text.endsWith('?'),
-        text.includes(' '),
-        EVERYDAY_TOPIC_PATTERN.test(foldText(text)),
-      ];
-      return { text, heading, manualId, score: qualities.filter(Boolean).length };
+      const qualities = [text.endsWith('?'), EVERYDAY_TOPIC_PATTERN.test(foldText(text))].filter(Boolean);
+      return { text, heading, manualId, score: qualities.length && qualities.length + hasSteps };
     })
-    .filter(({ score }) => score >= MIN_SCORE)
+    .filter(({ text, score }) => score > 0 && text.includes(' '))
     .sort((first, second) => second.score - first.score);
 }
 

@@ -35,6 +35,13 @@ describe('finding the section', () => {
     expect((await ask('drip tray')).passages[0].heading).toBe('Drip tray');
   });
 
+  test('takes a degree sign for a temperature', async () => {
+    const { ask } = await openLibraryWithManual([
+      typesetPage('# Keeping food warm', 'The drawer runs at 40 to 80 °C.'),
+    ]);
+    expect((await ask('what temperature is the drawer')).kind).toBe('passage');
+  });
+
   test('cites the page and a box on it', async () => {
     const { ask, manualId } = await openLibraryWithManual();
     const [citation] = (await ask('child lock')).passages[0].citations;

@@ -121,7 +121,7 @@ export const ENGLISH_SYNONYMS = `
   overheat, too hot > thermal
   cold, cool, chilly, chill > temperature, not heat, not hot
   lukewarm, tepid > not hot, cold, temperature, warm
-  temperature, temp, degrees > thermostat
+  temperature, temp, degrees, ° > thermostat
   preheat, warm up, heat up > heat
   reheat, warm up > heat
   defrost, thaw, unfreeze, de ice
@@ -130,8 +130,8 @@ export const ENGLISH_SYNONYMS = `
   slow, sluggish, ages, forever > long
   big, large, bulky
   small, little, tiny
-  maximum, max, most, highest, largest, biggest, limit > capacity, exceed
-  minimum, min, least, lowest, smallest
+  maximum, max, most, highest, largest, biggest, limit > capacity, exceed, range
+  minimum, min, least, lowest, smallest > range
   size, dimensions, measurements > width, height, depth
   wide, width > dimensions
   tall, height, high > dimensions
@@ -139,7 +139,7 @@ export const ENGLISH_SYNONYMS = `
   weigh, weight, heavy > kg, mass
   capacity, hold > load, volume, maximum
   amount, quantity, dose, dosage
-  gap, clearance, space, distance, room > ventilation
+  gap, clearance, space, distance > ventilation
   duration, how long > time, minutes
   warranty, guarantee
   customer service, customer care, customer support, helpline, hotline, service centre, service center > contact
@@ -182,7 +182,7 @@ export const ENGLISH_SYNONYMS = `
   not work, not function, not operate, not respond, not run, unresponsive > not start, malfunction
   not open > locked, unlock, release
   not light, not ignite > ignition, flame
-  cut out, cuts off, keeps stopping, shuts itself > stop, switch off, turn off, interrupted
+  cut out, cuts off, keeps stopping, shuts itself off > stop, switch off, turn off, interrupted
   lock out, locked out > lock, unlock
   trip, blow > fuse, circuit breaker
   melt, thaw, soften > defrost, warm
@@ -254,7 +254,7 @@ export const ENGLISH_SYNONYMS = `
   grey, gray, dingy, dull > washing result, discolour
   splutter, spit, sputter, spurt, squirt > splash, spray
   mend, repair, call out > service, engineer
-  going away, leave for, trip away > holiday, vacation, long period
+  going away, trip away > holiday, vacation, long period
   halfway, midway, mid cycle, part way > during, interrupt
   boiling, roasting, scalding, red hot > hot
   icicle, snow, iced over, block of ice, frozen solid > frost, ice, freeze, too cold

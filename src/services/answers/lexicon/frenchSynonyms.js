@@ -62,6 +62,7 @@ export const FRENCH_SYNONYMS = `
   sécurité enfant, verrouillage, verrouiller, bloquer, verrou
   déverrouiller, débloquer, déverrouillage > verrouillage, sécurité enfant
   programme, cycle > mode
+  température, degré, °
   chaud, chauffer, réchauffer > température
   froid, tiède > température, pas chaud
   décongeler, décongélation, dégeler, dégivrer, dégivrage

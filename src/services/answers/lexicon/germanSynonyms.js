@@ -54,6 +54,7 @@ export const GERMAN_SYNONYMS = `
   kindersicherung, tastensperre, sperre, sperren, verriegelung, verriegeln
   entsperren, entriegeln > kindersicherung, sperre
   programm, modus, betriebsart, funktion
+  temperatur, grad, °
   heiß, warm > temperatur, erhitzen
   kalt, kühl, lauwarm > temperatur, nicht warm, nicht heiß
   erwärmen, aufwärmen, erhitzen, warm machen, warmmachen, aufheizen, heizen

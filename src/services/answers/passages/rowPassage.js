@@ -17,9 +17,21 @@ function formatDataCells({ cells, columnHeaders }, startIndex) {
   });
 }
 
+/** Causes are paragraphs and remedies are bullets. Where their counts agree, each remedy follows its cause. */
+function formatRemedies(cells) {
+  const causes = cells
+    .slice(0, -1)
+    .flatMap(splitItems)
+    .map((text) => ({ type: 'paragraph', text }));
+  const remedies = splitItems(cells.at(-1)).map((text) => ({ type: 'bullet', text }));
+  if (causes.length !== remedies.length) return [...causes, ...remedies];
+  return causes.flatMap((cause, index) => [cause, remedies[index]]);
+}
+
 function formatRow(row, startIndex, isTroubleshooting) {
-  const cells = row.cells.slice(startIndex);
-  if (!isTroubleshooting && cells.length > 1) return formatDataCells(row, startIndex);
+  const cells = row.cells.slice(startIndex).filter(Boolean);
+  if (cells.length > 1 && isTroubleshooting) return formatRemedies(cells);
+  if (row.cells.length - startIndex > 1 && !isTroubleshooting) return formatDataCells(row, startIndex);
   const items = cells.flatMap(splitItems);
   return items.map((text) => ({ type: items.length > 1 ? 'bullet' : 'paragraph', text }));
 }

@@ -5,6 +5,8 @@ import { getBestHits, sumWeights } from '../search/matchTerms.js';
 // To be quoted instead of the section's start, a sentence must add this share of the heading's matched weight.
 const MIN_ADDED_WEIGHT_RATIO = 0.25;
 const REPEATED_CONCEPT_FACTOR = 0.3;
+// A procedure starts at the section's first good match, which is seldom its best.
+const PROCEDURE_START_SCORE_RATIO = 0.4;
 const FIGURE_FACTOR = 1.5;
 const LEADING_CONTEXT_RATIO = 0.2;
 
@@ -14,9 +16,10 @@ export function measureLength(sentences, start, end) {
   return sentences.slice(start, end).reduce((sum, sentence) => sum + sentence.text.length, 0);
 }
 
-/** Returns the index of the chunk's sentence that adds most to what the heading says, or 0 if none adds much. */
+/** Returns the index of the sentence that adds most to what the heading says, or 0 if none adds much. */
 function findAnchor(query, chunk, sentences) {
   const { concepts } = query;
+  const isProcedure = query.intent === 'procedure';
   const headingValues = getBestHits(concepts, [chunk.match.heading], 'value');
   const minScore = MIN_ADDED_WEIGHT_RATIO * sumWeights(concepts, headingValues);
   const scores = sentences.map(({ chunkId, line }) => {
@@ -24,13 +27,14 @@ function findAnchor(query, chunk, sentences) {
     const addedValues = values.map((value, index) => (headingValues[index] > 0 ? 0 : value));
     const addedWeight = sumWeights(concepts, addedValues);
     const score =
-      chunkId === chunk.id && addedWeight > minScore
+      (isProcedure || chunkId === chunk.id) && addedWeight > minScore
         ? addedWeight + REPEATED_CONCEPT_FACTOR * sumWeights(concepts, values)
         : 0;
     // Where the heading says everything, the section's first figure is the answer.
     return containsFigure(line.text, query) ? FIGURE_FACTOR * (score + minScore) : score;
   });
-  return scores.indexOf(Math.max(...scores));
+  const requiredScore = Math.max(...scores) * (isProcedure ? PROCEDURE_START_SCORE_RATIO : 1);
+  return scores.findIndex((score) => score >= requiredScore);
 }
 
 /** Returns the ranges of the numbered lists. A note between two steps belongs to the list. */

@@ -2,6 +2,7 @@ import { getTerm, NEGATION_TERM } from '../../indexing/terms/extractTerms.js';
 import { isStopWord } from '../../indexing/terms/stopWords.js';
 import { isFillerWord } from '../lexicon/fillerWords.js';
 import { isGenericTerm } from '../lexicon/genericWords.js';
+import { isSymptomTerm } from '../lexicon/symptomWords.js';
 import { getSynonymMap } from '../lexicon/synonyms.js';
 import { splitClauses } from './questionWords.js';
 import { STRENGTHS } from './strengths.js';
@@ -14,6 +15,10 @@ export function isRequired({ role }) {
   return role === 'subject' || role === 'generic';
 }
 
+export function namesSymptom({ role, phrases }, language) {
+  return role === 'subject' && [...phrases.keys()].some((phrase) => isSymptomTerm(phrase, language));
+}
+
 export function addPhrase(concept, phrase, strength) {
   if (phrase && strength > (concept.phrases.get(phrase) ?? 0)) concept.phrases.set(phrase, strength);
 }
@@ -22,10 +27,14 @@ export function addPhrase(concept, phrase, strength) {
 export function addSynonyms(concepts, phrase, language, strength = STRENGTHS.literal) {
   const entry = getSynonymMap(language).get(phrase);
   if (!entry) return false;
+  // "Rattle" leads to "noise", and so to every other word for that symptom.
+  const listSymptomWords = (term) =>
+    (isSymptomTerm(term, language) && getSynonymMap(language).get(term)?.equivalents) || [];
+  const relatedPhrases = [...entry.related, ...entry.related.flatMap(listSymptomWords)];
   for (const concept of concepts) {
     concept.isInLexicon = true;
     for (const synonym of entry.equivalents) addPhrase(concept, synonym, strength * STRENGTHS.equivalent);
-    for (const synonym of entry.related) addPhrase(concept, synonym, strength * STRENGTHS.related);
+    for (const synonym of relatedPhrases) addPhrase(concept, synonym, strength * STRENGTHS.related);
   }
   return true;
 }
@@ -39,6 +48,10 @@ function addClauseSynonyms(concepts, language) {
   while (start < concepts.length) {
     let end = Math.min(start + MAX_PHRASE_LENGTH, concepts.length);
     while (!addRange(start, end) && end > start + 1) end -= 1;
+    // Fillers that form a phrase, such as "nothing happens", are its subject.
+    const phraseConcepts = concepts.slice(start, end);
+    if (phraseConcepts.length > 1 && phraseConcepts.every(({ role }) => role === 'filler'))
+      phraseConcepts.at(-1).role = 'subject';
     start = end;
   }
 }

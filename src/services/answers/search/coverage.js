@@ -7,7 +7,8 @@ import { STRENGTHS } from './strengths.js';
 // needs more: a passing mention is rarely an answer, least of all to "how".
 const MIN_COVERAGES = {
   remedy: { titled: 0.35, untitled: 0.4 },
-  symptom: { titled: 0.5, untitled: 0.6 },
+  symptom: { titled: 0.5, untitled: 0.7 },
+  quantity: { titled: 0.5, untitled: 0.6 },
   procedure: { titled: 0.6, untitled: 0.8 },
   other: { titled: 0.6, untitled: 0.7 },
 };

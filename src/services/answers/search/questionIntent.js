@@ -1,4 +1,6 @@
 import { foldText } from '../../foldText.js';
+import { splitWords } from '../../indexing/terms/splitWords.js';
+import { namesSymptom } from './concepts.js';
 
 const DURATION_PATTERN =
   /\bhow (long|often)\b|\bwie (lange|oft)\b|\bcombien de (temps|fois)\b|\bquelle (frequence|duree)\b/;
@@ -21,8 +23,23 @@ const INTENT_PATTERNS = [
   ['fact', QUESTION_WORD_PATTERN],
 ];
 
-/** Returns 'duration', 'quantity', 'procedure', 'fact' or 'symptom'. Text that asks nothing describes a symptom. */
-export function detectIntent(text) {
+const MAX_TOPIC_WORD_COUNT = 3;
+
+/** Text that asks nothing is a task ("clean the filter"), a topic ("child lock"), or otherwise a symptom. */
+function classifyStatement(text, concepts, language) {
+  const [firstConcept] = concepts;
+  const wordCount = splitWords(text).length;
+  const opensWithAction = firstConcept?.role === 'generic' && firstConcept.previousWord === undefined;
+  if (concepts.some((concept) => namesSymptom(concept, language))) return 'symptom';
+  if (opensWithAction) return 'procedure';
+  return wordCount === concepts.length && wordCount <= MAX_TOPIC_WORD_COUNT ? 'fact' : 'symptom';
+}
+
+/** Returns 'duration', 'quantity', 'procedure', 'fact' or 'symptom'. */
+export function detectIntent(text, concepts, language) {
   const foldedText = foldText(text);
-  return INTENT_PATTERNS.find(([, pattern]) => pattern.test(foldedText))?.[0] ?? 'symptom';
+  return (
+    INTENT_PATTERNS.find(([, pattern]) => pattern.test(foldedText))?.[0] ??
+    classifyStatement(text, concepts, language)
+  );
 }

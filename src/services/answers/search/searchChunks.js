@@ -17,10 +17,11 @@ export function resolveScope(indexes, text) {
 
 /** Returns the analyzed query, and the chunks that match it, best first and without their blocks. */
 export async function searchChunks(database, text, scope) {
-  const intent = detectIntent(text);
+  const [language] = scope.languages;
   const chunkCount = scope.indexes.reduce((sum, index) => sum + index.chunkCount, 0);
   const foundConcepts = await lookUpConcepts(database, createConcepts(text, scope), scope);
-  const concepts = weighConcepts(foundConcepts, { chunkCount, intent });
+  const intent = detectIntent(text, foundConcepts, language);
+  const concepts = weighConcepts(foundConcepts, { chunkCount, intent, language });
   const query = { concepts, intent, languages: scope.languages };
 
   const productIds = new Map(scope.indexes.map((index) => [index.manualId, index.productId]));

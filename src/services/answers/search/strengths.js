@@ -5,5 +5,5 @@ export const STRENGTHS = {
   typoCorrection: 0.9,
   splitCompound: 0.8,
   equivalent: 0.8,
-  related: 0.5,
+  related: 0.6,
 };

@@ -110,3 +110,31 @@ test('keeps the warning that opens a section when it skips to the steps', async 
     text: expect.stringContaining('The descaler irritates the skin.'),
   });
 });
+
+test('starts an unnumbered procedure at its first match, not its last', async () => {
+  const { ask } = await openLibraryWithManual([
+    typesetPage(
+      '# Desserts',
+      'Pour the cream into the cold bowl.',
+      createFiller(14),
+      'Serve the whipped cream at once.',
+    ),
+  ]);
+  expect((await ask('how do I whip cream')).passages[0].blocks[0].text).toBe(
+    'Pour the cream into the cold bowl.',
+  );
+});
+
+test('puts a remedy under its cause', async () => {
+  const { ask } = await openLibraryWithManual([
+    typesetPage('# Troubleshooting', [
+      ['Problem', 'Cause', 'Solution'],
+      ['Water drips on the floor', 'The tray is full.', 'Empty the tray.'],
+      ['The lamp is dark', 'The bulb has failed.', 'Fit a new bulb.'],
+    ]),
+  ]);
+  expect((await ask('there is a puddle')).passages[0].blocks).toEqual([
+    { type: 'paragraph', text: 'The tray is full.' },
+    { type: 'bullet', text: 'Empty the tray.' },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { createConcepts } from '../../../../src/services/answers/search/concepts.js';
 import { detectIntent } from '../../../../src/services/answers/search/questionIntent.js';
 
 test.each([
@@ -7,7 +8,11 @@ test.each([
   ['comment ouvrir le capot', 'procedure'],
   ['where is the fuse', 'fact'],
   ['how come it doesn’t heat', 'symptom'],
+  ['Clean the filters', 'procedure'],
+  ['child lock', 'fact'],
+  ['start button flashing', 'symptom'],
   ['a puddle by the door', 'symptom'],
 ])('"%s" asks for a %s', (text, intent) => {
-  expect(detectIntent(text)).toBe(intent);
+  const concepts = createConcepts(text, { languages: ['en'], nameTerms: new Set() });
+  expect(detectIntent(text, concepts, 'en')).toBe(intent);
 });
