@@ -11,13 +11,16 @@ function PdfView({ fallback }) {
 
 /** Returns a camera that points at a drawn manual, whose page turns after each photo, or at a rating plate. */
 function createCameraView(controls) {
-  return function CameraView({ ref, isTorchOn, onReady, style }) {
+  return function CameraView({ ref, isTorchOn, onReady, onError, style }) {
     const subject = useStore(controls, (state) => state.cameraSubject);
     const shotCount = useRef(0);
     const [shotIndex, setShotIndex] = useState(0);
     const uri = useMemo(() => drawSamplePhoto(subject, shotIndex), [subject, shotIndex]);
 
-    useEffect(() => onReady(), [onReady]);
+    useEffect(() => {
+      if (controls.getState().cameraStatus === 'broken') onError();
+      else onReady();
+    }, [onReady, onError]);
     useImperativeHandle(ref, () => ({
       async takePhoto() {
         const photo = { uri: drawSamplePhoto(subject, shotCount.current) };
@@ -44,7 +47,7 @@ export function createPreviewViewAdapters({ controls }) {
 }
 
 const styles = StyleSheet.create({
-  table: { paddingTop: 140, paddingBottom: 100, alignItems: 'center', backgroundColor: '#2e2721' },
+  table: { paddingTop: 135, paddingBottom: 85, alignItems: 'center', backgroundColor: '#2e2721' },
   litTable: { backgroundColor: '#5a4c40' },
   subject: { flex: 1, width: '68%', transform: [{ rotate: '-1.5deg' }] },
 });

@@ -5,6 +5,7 @@ const SHOWN_NOTIFICATION_COUNT = 3;
 const CONTROL_LABELS = {
   network: 'Network',
   cameraPermission: 'Camera',
+  cameraStatus: 'Camera hardware',
   cameraSubject: 'Camera sees',
   notificationPermission: 'Notifications',
   drive: 'Cloud drive',

@@ -1,18 +1,10 @@
 import { drawChapter } from './createManualPdf.js';
+import { drawRatingPlate, PLATE_SIZE } from './drawRatingPlate.js';
 import { createPageWriter, PAGE_HEIGHT, PAGE_WIDTH } from './pageWriter.js';
 import { SAMPLE_MANUALS } from './sampleManuals.js';
 
 const PIXELS_PER_POINT = 3;
 const PAPER_COLOR = '#f6f2ea';
-const RATING_PLATE = {
-  title: 'NORDA',
-  blocks: [
-    { heading: 'Model: OV-720' },
-    { heading: 'Serial No: 4471 208 935' },
-    { text: '220-240 V   50 Hz   3400 W' },
-    { text: 'Made in Sweden' },
-  ],
-};
 
 function formatColor({ red, green, blue }) {
   return `rgb(${red * 255}, ${green * 255}, ${blue * 255})`;
@@ -46,17 +38,26 @@ function createCanvasWriter(graphics) {
   return createPageWriter(page, { regular: createFont('normal'), bold: createFont('bold') });
 }
 
-/** Returns a JPEG data URI of a rating plate (subject 'label') or of the next page of a printed manual. */
-export function drawSamplePhoto(subject, shotIndex) {
+function drawManualPage(graphics, shotIndex) {
   const { chapters } = SAMPLE_MANUALS.dishwasher;
-  const isLabel = subject === 'label';
-  const canvas = document.createElement('canvas');
-  canvas.width = (isLabel ? PAGE_WIDTH * 0.7 : PAGE_WIDTH) * PIXELS_PER_POINT;
-  canvas.height = (isLabel ? PAGE_HEIGHT / 3 : PAGE_HEIGHT) * PIXELS_PER_POINT;
-  const graphics = canvas.getContext('2d');
-  graphics.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
   graphics.fillStyle = PAPER_COLOR;
   graphics.fillRect(0, 0, PAGE_WIDTH, PAGE_HEIGHT);
-  drawChapter(createCanvasWriter(graphics), isLabel ? RATING_PLATE : chapters[shotIndex % chapters.length]);
+  drawChapter(createCanvasWriter(graphics), chapters[shotIndex % chapters.length]);
+}
+
+const SUBJECTS = {
+  manual: { width: PAGE_WIDTH, height: PAGE_HEIGHT, draw: drawManualPage },
+  label: { ...PLATE_SIZE, draw: drawRatingPlate },
+};
+
+/** Returns a JPEG data URI of a rating plate (subject 'label') or of a printed manual's page ('manual'). */
+export function drawSamplePhoto(subject, shotIndex) {
+  const { width, height, draw } = SUBJECTS[subject];
+  const canvas = document.createElement('canvas');
+  canvas.width = width * PIXELS_PER_POINT;
+  canvas.height = height * PIXELS_PER_POINT;
+  const graphics = canvas.getContext('2d');
+  graphics.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
+  draw(graphics, shotIndex);
   return canvas.toDataURL('image/jpeg', 0.9);
 }

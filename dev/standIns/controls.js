@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 export const CONTROL_OPTIONS = {
   network: ['online', 'offline'],
   cameraPermission: ['granted', 'undetermined', 'denied'],
+  cameraStatus: ['working', 'broken'],
   cameraSubject: ['manual', 'label'],
   notificationPermission: ['undetermined', 'granted', 'denied'],
   drive: ['available', 'unavailable'],

@@ -14,7 +14,7 @@ function PdfView({ pageNumber, onPageChange, accessibilityLabel }) {
 }
 
 /** Each shot photographs the next entry of `camera.nextPages`: a page's text, or null for a failed shot. */
-function createCameraView(camera) {
+function createCameraView(camera, controls) {
   async function takePhoto() {
     const page = camera.nextPages.length > 0 ? camera.nextPages.shift() : CANNED_PAGE_TEXT;
     if (page === null) throw new AppError('PHOTO_FAILED', 'the next page is null');
@@ -23,7 +23,7 @@ function createCameraView(camera) {
 
   return function CameraView({ ref, isTorchOn, onReady, onError }) {
     useEffect(() => {
-      if (camera.isBroken) onError();
+      if (controls.getState().cameraStatus === 'broken') onError();
       else onReady();
     }, [onReady, onError]);
     useImperativeHandle(ref, () => ({ takePhoto }));
@@ -33,10 +33,10 @@ function createCameraView(camera) {
 
 /** Tests drive the fake camera through `camera`. */
 export function createViewFakes({ controls }) {
-  const camera = { nextPages: [], isBroken: false };
+  const camera = { nextPages: [] };
   return {
     PdfView,
-    CameraView: createCameraView(camera),
+    CameraView: createCameraView(camera, controls),
     cameraPermission: createFakeCameraPermission(controls),
     camera,
   };

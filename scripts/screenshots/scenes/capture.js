@@ -1,5 +1,6 @@
 import { openPreview, setControls } from '../../preview/previewPage.js';
 import { scene } from '../scene.js';
+import { waitForPageImages } from '../waitForPageImages.js';
 
 const RECOGNITION_TIMEOUT = { timeout: 90_000 };
 
@@ -45,7 +46,11 @@ scene('page capture', async ({ page, t, capture }) => {
   const pressButton = await openNewProductCapture(page, t, { cameraPermission: 'denied' });
   await page.getByText(t('capture:denied.title')).waitFor();
   await capture('capture-denied');
-  await setControls(page, { cameraPermission: 'granted' });
+  await setControls(page, { cameraPermission: 'granted', cameraStatus: 'broken' });
+  await page.getByText(t('capture:failed.title')).waitFor();
+  await capture('capture-camera-failed');
+  await setControls(page, { cameraStatus: 'working' });
+  await pressButton('common:actions.retry');
   await capture('capture-empty');
   for (let shotCount = 0; shotCount < 4; shotCount += 1) await pressButton('capture:camera.takePhoto');
   await page.getByRole('button', { name: t('capture:preview.title', { pageNumber: 4 }) }).waitFor();
@@ -68,6 +73,7 @@ scene('page capture', async ({ page, t, capture }) => {
   await pressButton('common:actions.done');
   await page.getByRole('button', { name: t('capture:defaultTitle') }).click();
   await page.getByRole('searchbox', { name: t('viewer:search.label') }).waitFor();
+  await waitForPageImages(page);
   await capture('viewer-failed');
   await overrideRecognizer(page, 'restore');
   await pressButton('viewer:failed.rescan');
@@ -84,7 +90,10 @@ scene('page capture', async ({ page, t, capture }) => {
   await capture('capture-retake');
   await pressButton('capture:camera.takePhoto');
   await page.getByText(t('viewer:hardToRead.title')).waitFor(RECOGNITION_TIMEOUT);
+  await waitForPageImages(page);
   await capture('viewer-hard-to-read');
+  await pressButton('viewer:modes.text');
+  await capture('viewer-no-text');
 });
 
 scene('label scan', async ({ page, t, capture }) => {

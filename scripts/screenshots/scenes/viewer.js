@@ -1,6 +1,7 @@
 import { FAKE_LINKS } from '../../../dev/standIns/httpAdapter.js';
 import { openPreview, setControls } from '../../preview/previewPage.js';
 import { scene } from '../scene.js';
+import { waitForPageImages } from '../waitForPageImages.js';
 
 scene('viewer', async ({ page, t, capture }) => {
   const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
@@ -8,25 +9,23 @@ scene('viewer', async ({ page, t, capture }) => {
     await pressButton(t('common:actions.more'));
     await pressButton(t(key));
   };
-  const waitForThumbnail = (pageNumber) =>
-    page
-      .getByRole('button', { name: t('viewer:pages.page', { pageNumber }), exact: true })
-      .last()
-      .locator('img')
-      .waitFor();
   await openPreview(page, { scenario: 'sample' });
   await page.getByRole('button', { name: /^Dishwasher/ }).click();
   await page.getByRole('button', { name: /^User manual/ }).click();
-  await waitForThumbnail(7);
+  await waitForPageImages(page);
   await capture('viewer-cover');
 
   await pressButton(t('viewer:pages.title'));
-  await waitForThumbnail(15);
+  await waitForPageImages(page);
   await capture('viewer-grid');
+  await page.getByLabel(t('viewer:pages.goTo')).fill('99');
+  await pressButton(t('viewer:pages.go'));
+  await capture('viewer-grid-error');
   await page.getByLabel(t('viewer:pages.goTo')).fill('12');
   await pressButton(t('viewer:pages.go'));
   await page.getByRole('searchbox', { name: t('viewer:search.label') }).fill('drain');
   await page.getByTestId('current-hit').waitFor();
+  await waitForPageImages(page);
   await capture('viewer-search');
   await page.getByRole('searchbox', { name: t('viewer:search.label') }).fill('sourdough');
   await capture('viewer-no-matches');
@@ -53,7 +52,7 @@ scene('viewer', async ({ page, t, capture }) => {
   await pressButton(
     t('ask:citation.label', { pageNumber: 12, title: 'User manual', productName: 'Dishwasher' }),
   );
-  await waitForThumbnail(15);
+  await waitForPageImages(page);
   await capture('viewer-citation');
 });
 

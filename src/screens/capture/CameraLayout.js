@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
   frame: {
     flex: 1,
     width: '86%',
+    maxHeight: 440,
     borderWidth: 3,
     borderRadius: RADII.field,
     borderColor: CAMERA_PALETTE.accentSoft,

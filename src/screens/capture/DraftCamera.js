@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,6 +57,7 @@ function MultiPhotoCamera({ draft, pages, remainingPageCount, pageQueue, onSelec
       isBusy={finish.isRunning}
       isDisabled={pageCount === 0}
       onPress={finish.run}
+      style={styles.doneButton}
     />
   );
 
@@ -109,10 +111,13 @@ export function DraftCamera({ reloadDraft, ...props }) {
   });
   const [previewPageId, setPreviewPageId] = useState(null);
   const [retakePage, setRetakePage] = useState(null);
+  const endRetake = () => setRetakePage(null);
+  // Android's back button leaves the retake, not the whole capture.
+  usePreventRemove(retakePage !== null, endRetake);
 
   async function saveRetake(uri) {
     await retakeCapturePage(context, retakePage.id, uri);
-    setRetakePage(null);
+    endRetake();
   }
 
   return (
@@ -123,7 +128,7 @@ export function DraftCamera({ reloadDraft, ...props }) {
           hint={t('retake.hint')}
           closeLabel={t('retake.cancel')}
           onPhoto={saveRetake}
-          onClose={() => setRetakePage(null)}
+          onClose={endRetake}
         />
       ) : (
         <MultiPhotoCamera {...props} pageQueue={pageQueue} onSelectPage={setPreviewPageId} />
@@ -139,5 +144,6 @@ export function DraftCamera({ reloadDraft, ...props }) {
 }
 
 const styles = StyleSheet.create({
+  doneButton: { minWidth: 80 },
   doneRow: { paddingHorizontal: SPACING.screen },
 });

@@ -71,14 +71,14 @@ function PagePreview({ page, isFirst, isLast, onRetake, onDeleted }) {
           <ButtonRow>
             <Button
               {...buttonProps}
-              icon="arrow-left"
+              icon="page-previous-outline"
               label={t('preview.moveEarlier')}
               isDisabled={isFirst}
               onPress={() => movePage(-1)}
             />
             <Button
               {...buttonProps}
-              icon="arrow-right"
+              icon="page-next-outline"
               label={t('preview.moveLater')}
               isDisabled={isLast}
               onPress={() => movePage(1)}

@@ -9,6 +9,7 @@ import { Touchable } from '../../components/common/Touchable.js';
 import { usePalette } from '../../context/PaletteContext.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { moveCapturePage } from '../../services/capture/capturePages.js';
+import { MAX_PHOTO_PAGE_COUNT } from '../../services/manuals/limits.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 
 const THUMBNAIL_WIDTH = 48;
@@ -17,6 +18,8 @@ const CELL_WIDTH = THUMBNAIL_WIDTH + SPACING.gap;
 const STRIP_HEIGHT = THUMBNAIL_HEIGHT + 2 * SPACING.tiny;
 const MAX_FONT_SCALE = 1.3;
 const MAX_PAGE_COUNT_WITH_HINT = 4;
+// ReorderableList needs offsets that grow with the index, so the strip runs left to right in every language.
+const LEFT_TO_RIGHT_STYLE = { direction: 'ltr' };
 
 function PageCell({ page, canDrag, onSelectPage }) {
   const { t } = useTranslation('capture');
@@ -39,6 +42,7 @@ function PageCell({ page, canDrag, onSelectPage }) {
         source={{ uri: page.imageUri }}
         accessibilityLabel=""
         cachePolicy="memory"
+        enforceEarlyResizing
         style={styles.thumbnail}
       />
       <View style={[styles.badge, { backgroundColor: palette.accentFill }]}>
@@ -88,12 +92,11 @@ function useDroppedOrder(savedPages) {
 
 /** The draft's thumbnails. A tap selects a page, and a long press drags it. */
 export function PageStrip({ pages: savedPages, pendingCount, onSelectPage }) {
-  const { t, i18n } = useTranslation('capture');
+  const { t } = useTranslation('capture');
   const listRef = useRef(null);
   const [pages, dropPage] = useDroppedOrder(savedPages);
   const cellCount = pages.length + Math.min(pendingCount, 1);
-  // The list assumes that offsets grow with the index, so a right-to-left layout reorders by buttons only.
-  const canDrag = pages.length > 1 && i18n.dir() === 'ltr';
+  const canDrag = pages.length > 1;
 
   if (cellCount === 0) {
     return (
@@ -105,18 +108,19 @@ export function PageStrip({ pages: savedPages, pendingCount, onSelectPage }) {
     );
   }
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, LEFT_TO_RIGHT_STYLE]}>
       <View style={styles.list}>
         <ReorderableList
           ref={listRef}
           horizontal
           data={pages}
           keyExtractor={(page) => page.id}
-          getItemLayout={(_, index) => ({ index, length: CELL_WIDTH, offset: index * CELL_WIDTH })}
+          // FlatList's windowing and scrollToEnd assume the app's direction, so neither is used.
+          initialNumToRender={MAX_PHOTO_PAGE_COUNT}
           renderItem={({ item }) => <PageCell page={item} canDrag={canDrag} onSelectPage={onSelectPage} />}
           ListFooterComponent={pendingCount > 0 ? <PendingCell pendingCount={pendingCount} /> : null}
           showsHorizontalScrollIndicator={false}
-          onContentSizeChange={() => listRef.current?.scrollToEnd()}
+          onContentSizeChange={() => listRef.current?.getScrollResponder().scrollToEnd()}
           onReorder={dropPage}
         />
       </View>

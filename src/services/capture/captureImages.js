@@ -1,13 +1,10 @@
 import { deleteLibraryFiles } from '../library/libraryFiles.js';
-import { storeImage } from '../manuals/images.js';
-import { withTemporaryFile } from '../manuals/temporaryFile.js';
+import { storeImportedImage } from '../manuals/images.js';
+import { withPickedFile } from '../manuals/pickedFile.js';
 
 /** Stores a camera's or picker's photo, and returns its library path. No full-size copy stays in the cache. */
 export function storePhoto(context, uri) {
-  return withTemporaryFile(context, 'jpg', async (path) => {
-    await context.fileStore.importFile(uri, path);
-    return storeImage(context, await context.fileStore.getFileUri(path));
-  });
+  return withPickedFile(context, { uri }, (path) => storeImportedImage(context, path));
 }
 
 /** Runs the transaction that gives `imagePath` its row, and deletes the file if the transaction fails. */

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { addCapturePage } from '../../../src/services/capture/captureDraft.js';
 import { addProduct } from '../../../src/services/products/products.js';
@@ -96,6 +97,18 @@ test('retakes a page at its position', async () => {
   expect(await finishAndReadPages(app)).toEqual([SALT_PAGE, BASKET_PAGE]);
 });
 
+test('returns from a retake to the pages with the back button', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await captureTwoPages();
+  await pressControl('Page 1');
+  await pressControl('Retake');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(await screen.findByRole('button', { name: 'Page 2' })).toBeOnTheScreen();
+});
+
 test('offers pages that were kept for later on the product', async () => {
   await captureTwoPages();
   await pressControl('Close');
@@ -132,11 +145,9 @@ test('starts the camera after it is allowed in the settings', async () => {
 });
 
 test('retries a camera that did not start', async () => {
-  const { adapters } = await renderDraft(1);
-  adapters.camera.isBroken = true;
-  await pressControl('Continue');
+  const { adapters } = await openPageCapture({ controls: { cameraStatus: 'broken' } });
   await screen.findByText('The camera didn’t start');
-  adapters.camera.isBroken = false;
+  adapters.controls.setState({ cameraStatus: 'working' });
 
   await pressControl('Try again');
 
