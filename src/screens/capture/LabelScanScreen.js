@@ -7,15 +7,17 @@ import { Screen } from '../../components/common/Screen.js';
 import { StackHeader } from '../../components/common/ScreenHeader.js';
 import { LoadingView, StateView } from '../../components/common/StateView.js';
 import { usePalette } from '../../context/PaletteContext.js';
+import { useServiceContext } from '../../context/ServiceContext.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { describeError } from '../../locales/formatters.js';
-import { scanRatingPlate } from '../../services/products/ratingPlate.js';
+import { importPlatePhoto, scanRatingPlate } from '../../services/products/ratingPlate.js';
 import { RADII } from '../../styles/tokens.js';
 import { LabelForm } from './LabelForm.js';
 import { SinglePhotoCamera } from './SinglePhotoCamera.js';
 
 const PHOTO_HEIGHT = 190;
 
+/** The middle of the photo, which the viewfinder's frame covered. */
 function LabelPhoto({ uri }) {
   const { t } = useTranslation('capture');
   const palette = usePalette();
@@ -24,7 +26,6 @@ function LabelPhoto({ uri }) {
       source={{ uri }}
       accessibilityLabel={t('label.photo')}
       cachePolicy="memory"
-      contentFit="contain"
       style={[styles.photo, { backgroundColor: palette.accentTint }]}
     />
   );
@@ -77,6 +78,7 @@ function LabelResult({ photoUri, onConfirm, onScanAgain, onCancel }) {
 /** Photographs a rating plate, and returns the confirmed { brand, model, serial } to the product form. */
 export function LabelScanScreen({ navigation }) {
   const { t } = useTranslation('capture');
+  const context = useServiceContext();
   const [photoUri, setPhotoUri] = useState(null);
 
   if (photoUri === null) {
@@ -85,7 +87,7 @@ export function LabelScanScreen({ navigation }) {
         title={t('label.title')}
         hint={t('label.hint')}
         isFrameWide
-        onPhoto={setPhotoUri}
+        onPhoto={async (uri) => setPhotoUri(await importPlatePhoto(context, uri))}
         onClose={navigation.goBack}
       />
     );

@@ -57,14 +57,13 @@ function PagePreview({ page, isFirst, isLast, onRetake, onDeleted }) {
           <StyledText role="alert" variant="rowTitle" isCentered>
             {t('preview.deleteQuestion')}
           </StyledText>
-          <ButtonRow>
-            <Button
-              {...buttonProps}
-              label={t('actions.cancel')}
-              onPress={() => setIsConfirmingDeletion(false)}
-            />
-            <Button isCompact variant="destructive" label={t('preview.deleteConfirm')} onPress={deletePage} />
-          </ButtonRow>
+          <Button isCompact variant="destructive" label={t('preview.deleteConfirm')} onPress={deletePage} />
+          {/* Cancel takes the position of Delete, so that a double tap deletes nothing. */}
+          <Button
+            {...buttonProps}
+            label={t('actions.cancel')}
+            onPress={() => setIsConfirmingDeletion(false)}
+          />
         </View>
       ) : (
         <View style={styles.actions}>

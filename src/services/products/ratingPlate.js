@@ -1,3 +1,4 @@
+import { createTemporaryPath } from '../library/paths.js';
 import { convertImage } from '../manuals/images.js';
 import { withTemporaryFile } from '../manuals/temporaryFile.js';
 import { listProducts } from './products.js';
@@ -12,6 +13,13 @@ function recognizePhoto(context, uri, rotation) {
     await convertImage(context, uri, path, { rotation });
     return context.textRecognizer.recognizeText(path);
   });
+}
+
+/** Moves a photo from the system's cache to the temporary directory, which start-up empties. Returns its URI. */
+export async function importPlatePhoto(context, uri) {
+  const path = createTemporaryPath(context, 'plate.jpg');
+  await context.fileStore.importFile(uri, path);
+  return context.fileStore.getFileUri(path);
 }
 
 /** Returns { brand, model, serial } from the photo at `uri`, or null if it shows none. Keeps no image. */

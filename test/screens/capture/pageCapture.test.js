@@ -79,6 +79,14 @@ test('reorders pages by dragging', async () => {
   expect(await finishAndReadPages(app)).toEqual([BASKET_PAGE, FILTER_PAGE]);
 });
 
+test('keeps a page whose deletion is cancelled', async () => {
+  await captureTwoPages();
+  await pressControl('Page 1');
+  await pressControl('Delete');
+  await pressControl('Cancel');
+  expect(await screen.findByRole('button', { name: 'Rotate' })).toBeOnTheScreen();
+});
+
 test('deletes a page after confirmation', async () => {
   const app = await captureTwoPages();
   await pressControl('Page 1');
