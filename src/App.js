@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Screen } from './components/common/Screen.js';
 import { LoadingView } from './components/common/StateView.js';
 import { ToastHost } from './components/common/ToastHost.js';
+import { ScreenShield } from './components/common/TouchShield.js';
 import { PaletteProvider, usePalette } from './context/PaletteContext.js';
 import { ServiceProvider } from './context/ServiceContext.js';
 import { useOpenLibrary } from './hooks/useOpenLibrary.js';
@@ -63,6 +64,7 @@ export function App({ adapters }) {
             {PdfReaderHost && <PdfReaderHost />}
             <LibraryGate adapters={adapters} />
             <ToastHost />
+            <ScreenShield />
           </PaletteProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -8,18 +8,20 @@ import { usePalette } from '../../context/PaletteContext.js';
 import { ANIMATION_MILLISECONDS, RADII, SPACING } from '../../styles/tokens.js';
 import { IconButton } from './IconButton.js';
 import { StyledText } from './StyledText.js';
+import { activateScreenShield, TouchShield } from './TouchShield.js';
 
 // iOS refuses to present a picker, a share sheet or another sheet while this one is fading out.
 const DISMISSAL_MILLISECONDS = 400;
 const SLIDE_DISTANCE = 120;
 
-function useClosedCallback(isVisible, onClosed) {
+function useDismissal(isVisible, onClosed) {
   const wasVisibleRef = useRef(false);
   const notifyClosed = useEffectEvent(() => onClosed?.());
   useEffect(() => {
     const hasClosed = wasVisibleRef.current && !isVisible;
     wasVisibleRef.current = isVisible;
     if (!hasClosed) return undefined;
+    activateScreenShield();
     const timeout = setTimeout(notifyClosed, DISMISSAL_MILLISECONDS);
     return () => clearTimeout(timeout);
   }, [isVisible]);
@@ -68,13 +70,14 @@ function SheetPanel({ title, hasTitleBar, isScrollable, onClose, children }) {
           <View style={[styles.content, styles.shrinkable]}>{children}</View>
         )}
       </Animated.View>
+      <TouchShield />
     </KeyboardAvoidingView>
   );
 }
 
 /** A bottom sheet. `onClose` asks to hide it; `onClosed` follows once another can be presented. */
 export function Sheet({ isVisible, hasTitleBar = true, isScrollable = true, onClosed, ...props }) {
-  useClosedCallback(isVisible, onClosed);
+  useDismissal(isVisible, onClosed);
   return (
     <Modal
       visible={isVisible}
