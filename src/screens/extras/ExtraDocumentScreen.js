@@ -50,7 +50,7 @@ function DocumentForm({ extraId, products }) {
     >
       <IconButton
         label={t(isAllChosen ? 'chooseNone' : 'chooseAll')}
-        icon={isAllChosen ? 'checkbox-multiple-blank-circle-outline' : 'check-all'}
+        icon={isAllChosen ? 'playlist-remove' : 'playlist-check'}
         onPress={() => setChosenIds(new Set(isAllChosen ? [] : productIds))}
       />
     </StackHeader>
