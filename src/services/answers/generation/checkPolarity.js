@@ -10,17 +10,15 @@ const LIST_ITEM_PATTERN = /^(?:[-–•*]|\d+[.)])\s*/;
 function parseStatement(statement, rules, isInNegatedList) {
   let isInNegationScope = isInNegatedList;
   return statement.split(CLAUSE_SEPARATOR_PATTERN).map((text) => {
-    const negationIndex = text.search(rules.negationPattern);
-    const isNegated = isInNegationScope || negationIndex >= 0;
-    if (negationIndex >= 0 && !rules.conditionPattern.test(text.slice(0, negationIndex))) {
-      isInNegationScope = true;
-    }
-    const words = listWordPrefixes(text.replace(new RegExp(rules.negationPattern, 'g'), ' '));
-    return { text, isNegated, words: [...new Set(words)] };
+    const parts = text.split(rules.negationPattern);
+    const negationCount = Number(isInNegationScope) + parts.length - 1;
+    if (parts.length > 1 && !rules.conditionPattern.test(parts[0])) isInNegationScope = true;
+    const words = [...new Set(listWordPrefixes(parts.join(' ')))];
+    return { text, isNegated: negationCount > 0, negationCount, words };
   });
 }
 
-/** Returns the clauses of `text` as { text, isNegated, words }. A list under "Never use:" is negated. */
+/** Returns the clauses of `text` as { text, isNegated, negationCount, words }. A list under "Never use:" is negated. */
 function parseClauses(text, rules) {
   let hasNegatedLeadIn = false;
   return text.split('\n').flatMap((line) => {
@@ -61,7 +59,7 @@ function isReversalOf(clause, source, rules) {
   const isSwapped = (usedPattern, oppositePattern) =>
     usedPattern.test(clause.text) && !usedPattern.test(source.text) && oppositePattern.test(source.text);
   return (
-    clause.isNegated !== source.isNegated ||
+    clause.negationCount !== source.negationCount ||
     rules.oppositePairs.some(([first, second]) => isSwapped(first, second) || isSwapped(second, first))
   );
 }
@@ -73,8 +71,8 @@ function isReversalOf(clause, source, rules) {
 export function keepsPolarity(replyText, sourceText, rules) {
   const sourceClauses = parseClauses(sourceText, rules);
   return parseClauses(replyText, rules).every((clause) => {
-    if (sourceClauses.some(({ text, isNegated }) => text === clause.text && isNegated === clause.isNegated))
-      return true;
+    const isSame = (source) => source.text === clause.text && source.negationCount === clause.negationCount;
+    if (sourceClauses.some(isSame)) return true;
     const closestClauses = findClosestClauses(clause, sourceClauses);
     if (closestClauses.length === 0) return !clause.isNegated;
     return (

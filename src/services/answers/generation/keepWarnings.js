@@ -12,18 +12,19 @@ function listOmittedProhibitions(block, replyBlocks, rules) {
 
 /**
  * Returns replyBlocks with the warnings and prohibitions of passageBlocks in the manual's own words, since the
- * model may omit or weaken them. A warning that opens the passage stays first.
+ * model may omit or weaken them. A warning that precedes any of the passage's instructions comes first.
  */
 export function keepWarnings(replyBlocks, passageBlocks, rules) {
   const isWarning = (block) => block.type === 'warning';
-  const warningTexts = passageBlocks.filter(isWarning).map((block) => block.text);
-  const wording = replyBlocks.filter(({ text }) => !warningTexts.includes(text));
-  const bodyIndex = Math.max(
-    0,
-    passageBlocks.findIndex((block) => !isWarning(block)),
-  );
-  const followingWarnings = passageBlocks
-    .slice(bodyIndex)
-    .flatMap((block) => (isWarning(block) ? [block] : listOmittedProhibitions(block, wording, rules)));
-  return [...passageBlocks.slice(0, bodyIndex), ...wording, ...followingWarnings];
+  const warnings = passageBlocks.filter(isWarning);
+  const instructions = passageBlocks.filter((block) => !isWarning(block));
+  const lastInstructionIndex = passageBlocks.indexOf(instructions[instructions.length - 1]);
+  const isLeading = (warning) => passageBlocks.indexOf(warning) < lastInstructionIndex;
+  const wording = replyBlocks.filter(({ text }) => !warnings.some((warning) => warning.text === text));
+  return [
+    ...warnings.filter(isLeading),
+    ...wording,
+    ...instructions.flatMap((block) => listOmittedProhibitions(block, wording, rules)),
+    ...warnings.filter((warning) => !isLeading(warning)),
+  ];
 }

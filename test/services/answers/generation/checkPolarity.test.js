@@ -6,6 +6,7 @@ const SOURCES = {
     'Switch off and unplug the kettle before cleaning.',
     'Wipe the base with a damp cloth. Do not immerse the base in water.',
     'Rinse the filter in water. Do not use bleach, solvents or wire wool.',
+    'Do not boil it without the sieve.',
     'If the lid does not close, remove the filter.',
     'Never put these parts in a dishwasher:',
     '• the spout',
@@ -31,6 +32,7 @@ test.each([
 
 test.each([
   ['drops a negation', 'en', 'Immerse the base in water.'],
+  ['drops one of two negations', 'en', 'Boil it without the sieve.'],
   ['adds a negation', 'en', 'Don’t rinse the filter in water.'],
   ['moves a negation to another sentence', 'en', 'Do not wipe the base. Immerse the base in water.'],
   ['adds a prohibition of its own', 'en', 'Wipe the base. Never do so twice.'],

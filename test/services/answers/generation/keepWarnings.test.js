@@ -6,8 +6,14 @@ const STEP = { type: 'step', marker: '1.', text: 'Rinse the filter under the tap
 const WORDING = { type: 'paragraph', text: 'Rinse the filter.' };
 const STEP_WITH_PROHIBITION = { ...STEP, text: 'Rinse the filter. Do not use bleach.' };
 
-test('keeps a warning that opens the passage before the wording', () => {
-  expect(keepWarnings([WORDING], [WARNING, STEP], POLARITY_RULES.en)).toEqual([WARNING, WORDING]);
+test('keeps a warning that precedes the steps before the wording', () => {
+  expect(
+    keepWarnings(
+      [WORDING],
+      [{ type: 'paragraph', text: 'Do this monthly.' }, WARNING, STEP],
+      POLARITY_RULES.en,
+    ),
+  ).toEqual([WARNING, WORDING]);
 });
 
 test('shows a warning that the model repeats once, as a warning', () => {
