@@ -5,7 +5,7 @@ import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
 import { Icon } from '../common/Icon.js';
 import { StyledText } from '../common/StyledText.js';
 
-const MARKER_PUNCTUATION_PATTERN = /[.)]$/;
+const MARKER_PUNCTUATION_PATTERN = /^\(|[.)]$/g;
 
 /** Lays out a manual's text in the direction of its own `language`, which may differ from the app's. */
 export function TextDirection({ language, style, children }) {

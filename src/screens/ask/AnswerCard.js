@@ -70,6 +70,8 @@ export function AnswerCard({ passages, manuals, isTranslationShown, translationQ
   const shownPassages = passages.map((passage) =>
     selectShownPassage(passage, results?.[passage.id]?.translation, showsManualWords),
   );
+  const hasTranslation = passages.some((passage) => results?.[passage.id]?.translation);
+  const hideTranslationLabel = t(hasTranslation ? 'answer.showOriginal' : 'answer.cancelTranslation');
   const copying = useAction(() => copyText(formatCopiedText(shownPassages, manuals, t)));
 
   return (
@@ -96,7 +98,7 @@ export function AnswerCard({ passages, manuals, isTranslationShown, translationQ
           )}
           <InlineAction
             icon="translate"
-            label={t(isTranslationShown ? 'answer.showOriginal' : 'answer.translate')}
+            label={isTranslationShown ? hideTranslationLabel : t('answer.translate')}
             onPress={onToggleTranslation}
           />
         </View>

@@ -4,12 +4,10 @@ import { QuestionBubble } from '../../components/chat/QuestionBubble.js';
 import { MessageBubble, ThinkingBubble } from '../../components/chat/ReplyBubble.js';
 import { Button } from '../../components/common/Button.js';
 import { Chip, ChipGroup } from '../../components/common/Chip.js';
-import { showSuccessToast } from '../../components/common/feedback.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { describeError } from '../../locales/formatters.js';
-import { deleteQuestion, restoreQuestion } from '../../services/answers/questions.js';
 import { setTranslationShown, translateAnswer } from '../../services/translation/translateAnswer.js';
 import { SPACING } from '../../styles/tokens.js';
 import { PackOffer } from '../translation/PackOffer.js';
@@ -88,18 +86,11 @@ const REPLIES = {
 };
 
 /** A saved question and its reply. `onAsk(text, productId)` asks a follow-up. */
-export function Exchange({ question, manuals, onAsk }) {
-  const { t } = useTranslation('ask');
-  const context = useServiceContext();
-  const deletion = useAction(async () => {
-    const deletedQuestion = await deleteQuestion(context, question.id);
-    if (!deletedQuestion) return;
-    showSuccessToast(t('questionDeleted'), { onUndo: () => restoreQuestion(context, deletedQuestion) });
-  });
+export function Exchange({ question, manuals, onAsk, onDelete }) {
   const Reply = REPLIES[question.kind];
   return (
     <View style={styles.exchange}>
-      <QuestionBubble text={question.text} onDelete={deletion.run} />
+      <QuestionBubble text={question.text} onDelete={() => onDelete(question)} />
       <Reply question={question} manuals={manuals} onAsk={onAsk} />
     </View>
   );

@@ -9,7 +9,7 @@ const RENDERED_SCREEN_COUNT = 7;
 
 /** The conversation, newest at the bottom. The list is inverted, so older questions load without a jump. */
 export function History({ conversation, manuals }) {
-  const { historyQuery, pendingQuestion, submitQuestion, loadOlderQuestions } = conversation;
+  const { historyQuery, pendingQuestion, submitQuestion, removeQuestion, loadOlderQuestions } = conversation;
   const questions = historyQuery.data;
   const listRef = useRef(null);
   const shouldRevealAnswerRef = useRef(false);
@@ -43,7 +43,7 @@ export function History({ conversation, manuals }) {
       data={questions}
       renderItem={({ item: question, index }) => (
         <View onLayout={(event) => index === 0 && revealAnswerStart(event)}>
-          <Exchange question={question} manuals={manuals} onAsk={submitQuestion} />
+          <Exchange question={question} manuals={manuals} onAsk={submitQuestion} onDelete={removeQuestion} />
         </View>
       )}
       ListHeaderComponent={pendingExchange}

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/common/ListRow.js';
 import { SectionHeader } from '../../components/common/SectionHeader.js';
 import { StyledText } from '../../components/common/StyledText.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
+import { useSingleTapAction } from '../../hooks/useSingleTapAction.js';
 import { listSuggestedQuestions } from '../../services/answers/suggestedQuestions.js';
 import { SPACING } from '../../styles/tokens.js';
 
@@ -55,6 +56,7 @@ export function Welcome({ suggestions, onAsk }) {
 export function SuggestionChips({ productId, suggestions, onAsk }) {
   const { t } = useTranslation('ask');
   const navigation = useNavigation();
+  const askOnce = useSingleTapAction(onAsk);
   return (
     <ScrollView
       horizontal
@@ -69,7 +71,7 @@ export function SuggestionChips({ productId, suggestions, onAsk }) {
         onPress={() => navigation.navigate('ErrorCodes', { productId })}
       />
       {suggestions.map((text) => (
-        <Chip key={text} label={isolateText(text)} onPress={() => onAsk(text)} />
+        <Chip key={text} label={isolateText(text)} onPress={() => askOnce(text)} />
       ))}
     </ScrollView>
   );

@@ -1,11 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { playSelectionHaptic } from '../../components/common/feedback.js';
+import { playSelectionHaptic, showSuccessToast } from '../../components/common/feedback.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
-import { askQuestion, HISTORY_PAGE_SIZE, listQuestions } from '../../services/answers/questions.js';
+import { useSingleTapAction } from '../../hooks/useSingleTapAction.js';
+import {
+  askQuestion,
+  deleteQuestion,
+  HISTORY_PAGE_SIZE,
+  listQuestions,
+  restoreQuestion,
+} from '../../services/answers/questions.js';
 
 function describeReply(question, t) {
   if (question.kind === 'notFound') return t('notFound.title');
@@ -39,6 +46,12 @@ export function useConversation(productId) {
     { onError: (error) => setPendingQuestion((question) => ({ ...question, error })) },
   );
 
+  const removeQuestion = useSingleTapAction(async ({ id }) => {
+    const deletedQuestion = await deleteQuestion(context, id);
+    if (!deletedQuestion) return;
+    showSuccessToast(t('questionDeleted'), { onUndo: () => restoreQuestion(context, deletedQuestion) });
+  });
+
   function loadOlderQuestions() {
     if (historyQuery.data.length >= limit) setLimit(limit + HISTORY_PAGE_SIZE);
   }
@@ -49,6 +62,7 @@ export function useConversation(productId) {
     pendingQuestion: isPendingInScope ? pendingQuestion : null,
     isAsking: asking.isRunning,
     submitQuestion: asking.run,
+    removeQuestion,
     loadOlderQuestions,
   };
 }

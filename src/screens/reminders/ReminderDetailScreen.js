@@ -14,6 +14,7 @@ import { StyledText } from '../../components/common/StyledText.js';
 import { useServiceContext, useToday } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
+import { useSingleTapAction } from '../../hooks/useSingleTapAction.js';
 import { formatDate, joinDetails } from '../../locales/formatters.js';
 import { getProduct } from '../../services/products/products.js';
 import { reopenWarrantyReminder } from '../../services/reminders/reminderActions.js';
@@ -28,7 +29,6 @@ import { describeState, formatReminderTitle } from './reminderLabels.js';
 import { useReminder } from './reminderQueries.js';
 import { TaskHistory } from './TaskHistory.js';
 import { useReminderActions } from './useReminderActions.js';
-import { useSingleTapAction } from './useSingleTapAction.js';
 import { WarrantyCard } from './WarrantyCard.js';
 
 function ReminderBanner({ reminder }) {

@@ -6,13 +6,13 @@ import { IconButton } from '../../components/common/IconButton.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { SectionHeader } from '../../components/common/SectionHeader.js';
 import { useServiceContext, useToday } from '../../context/ServiceContext.js';
+import { useSingleTapAction } from '../../hooks/useSingleTapAction.js';
 import { formatDate } from '../../locales/formatters.js';
 import { countDaysBetween } from '../../services/reminders/schedule.js';
 import { deleteCompletion } from '../../services/reminders/tasks.js';
 import { showChangeToast } from './changeToast.js';
 import { useCompletionDates } from './reminderQueries.js';
 import { useReminderActions } from './useReminderActions.js';
-import { useSingleTapAction } from './useSingleTapAction.js';
 
 const INITIAL_ROW_COUNT = 5;
 const ADDED_ROW_COUNT = 20;

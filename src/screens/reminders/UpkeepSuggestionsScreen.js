@@ -10,6 +10,7 @@ import { StackHeader } from '../../components/common/ScreenHeader.js';
 import { QueryFallback, StateView } from '../../components/common/StateView.js';
 import { StyledText } from '../../components/common/StyledText.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
+import { useSingleTapAction } from '../../hooks/useSingleTapAction.js';
 import {
   addSuggestedTask,
   dismissSuggestion,
@@ -20,7 +21,6 @@ import { ManualQuote } from './ManualQuote.js';
 import { KIND_ICONS } from './reminderLabels.js';
 import { useUpkeepSuggestions } from './reminderQueries.js';
 import { useReminderActions } from './useReminderActions.js';
-import { useSingleTapAction } from './useSingleTapAction.js';
 
 function SuggestionCard({ suggestion, onAdd, onDismiss }) {
   const { t } = useTranslation('reminders');

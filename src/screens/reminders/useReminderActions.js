@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useServiceContext } from '../../context/ServiceContext.js';
+import { useSingleTapAction } from '../../hooks/useSingleTapAction.js';
 import { openTab } from '../../navigation/openTab.js';
 import { markReminderDone, snoozeReminder } from '../../services/reminders/reminderActions.js';
+import { phraseTaskQuestion } from '../../services/reminders/taskQuestion.js';
 import { showChangeToast } from './changeToast.js';
-import { useSingleTapAction } from './useSingleTapAction.js';
 
 /** Returns the handlers that every view of a reminder shares. Each takes the reminder. */
 export function useReminderActions() {
@@ -30,7 +31,7 @@ export function useReminderActions() {
   /** Opens the page that a task or suggestion came from, or else asks the product's manuals. */
   function openInstructions({ productId, title, manualId, pageNumber, boxJson }) {
     if (manualId) navigation.navigate('ManualViewer', { manualId, pageNumber, box: JSON.parse(boxJson) });
-    else openTab(navigation, 'Ask', { productId, question: title });
+    else openTab(navigation, 'Ask', { productId, question: phraseTaskQuestion(context, title) });
   }
 
   return { markDone, snooze, openDetail, openEditForm, openInstructions };

@@ -5,13 +5,27 @@ import { formatAnswerText } from './formatAnswerText.js';
 
 const CODE_SEPARATOR_PATTERN = /[\s:.-]/g;
 const LEADING_ZERO_PATTERN = /(^|\D)0+(?=\d)/g;
+const NUMBER_PATTERN = /\d+/g;
+const MAX_DIGIT_COUNT = 6;
 
-/** Returns { productName, passage } for each error code of productId, or of every product if it is null. */
+/** Pads each number with zeros, so that E2 sorts before E10. */
+function getSortKey({ code }) {
+  return foldText(code)
+    .replace(CODE_SEPARATOR_PATTERN, '')
+    .replace(NUMBER_PATTERN, (digits) => digits.padStart(MAX_DIGIT_COUNT, '0'));
+}
+
+function compareCodes(first, second) {
+  const [firstKey, secondKey] = [first, second].map(getSortKey);
+  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+}
+
+/** Returns { productName, passage } in code order for each error code of productId, or of every product if it is null. */
 export async function listErrorCodeEntries(context, productId) {
   const products = await selectProducts(context.database);
   const entries = [];
   for (const product of products.filter(({ id }) => productId === null || id === productId)) {
-    for (const passage of await listErrorCodes(context, product.id)) {
+    for (const passage of (await listErrorCodes(context, product.id)).sort(compareCodes)) {
       entries.push({ productName: product.name, passage: { ...passage, id: String(entries.length) } });
     }
   }

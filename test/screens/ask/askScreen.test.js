@@ -171,6 +171,25 @@ describe('the history', () => {
     expect(await screen.findByText('What do you need to know?')).toBeOnTheScreen();
   });
 
+  test('does not delete the next question on a double tap', async () => {
+    const { selectRows } = await renderAsk({
+      async seed(context) {
+        await addAnsweredQuestion(context);
+        await askQuestion(context, { text: 'E5' });
+      },
+    });
+    const firstButton = await screen.findByRole('button', { name: 'Delete question: E5' });
+    const frozenTime = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+    fireEvent.press(firstButton);
+    await screen.findByText('Question deleted');
+    fireEvent.press(screen.getByRole('button', { name: `Delete question: ${FILTER_QUESTION}` }));
+    frozenTime.mockRestore();
+    await sendQuestion('E1');
+    await screen.findByText('Door open');
+
+    expect(await selectRows('SELECT text FROM questions WHERE text = ?', [FILTER_QUESTION])).toHaveLength(1);
+  });
+
   test('restores a deleted question with Undo', async () => {
     await renderAsk({ seed: addAnsweredQuestion });
     await pressControl(`Delete question: ${FILTER_QUESTION}`);

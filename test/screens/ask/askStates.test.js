@@ -82,7 +82,7 @@ describe('route parameters', () => {
     await pressTab('Home');
     await pressTab('Ask');
 
-    expect(await selectRows('SELECT text FROM questions')).toEqual([{ text: 'Clean the filter' }]);
+    expect(await selectRows('SELECT text FROM questions')).toEqual([{ text: 'How to: Clean the filter' }]);
   });
 });
 

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { addDishwasher, addGermanManualWithPack, addProductWithManual } from '../../support/askFixtures.js';
+import {
+  addDishwasher,
+  addGermanCoffeeMachine,
+  addGermanManualWithPack,
+  addProductWithManual,
+} from '../../support/askFixtures.js';
 import { renderAsk } from '../../support/askScreen.js';
 import { fillField, pressControl } from '../../support/renderApp.js';
 
@@ -15,6 +20,24 @@ test("shows a code's remedy three taps from launch", async () => {
   await pressControl('E5 · Drain blocked');
 
   expect(await screen.findByText('Check that the drain hose is not kinked.')).toBeOnTheScreen();
+});
+
+test('lists codes in numeric order', async () => {
+  await openErrorCodes((context) =>
+    addProductWithManual(context, 'Kettle', ['Error codes\nE10: lid open\nE2: no water\nE1: too hot']),
+  );
+
+  const codes = await screen.findAllByText(/^E\d+$/);
+  expect(codes.map((code) => code.props.children)).toEqual(['E1', 'E2', 'E10']);
+});
+
+test('offers to cancel a translation whose pack is missing, since the original is still shown', async () => {
+  await openErrorCodes(addGermanCoffeeMachine);
+  await pressControl(/Tropfschale voll/);
+  await pressControl('Translate answer');
+  await screen.findByText('Download German?');
+
+  expect(screen.getByRole('button', { name: 'Don’t translate' })).toBeOnTheScreen();
 });
 
 test('filters the list by a code as the user types it', async () => {

@@ -65,5 +65,6 @@ test('"Show me how" asks the manual about a task that the user entered', async (
   });
   await pressControl('Show me how');
 
+  await screen.findByText('How to: Change water filter');
   expect(await screen.findByText('Replace the water filter every 6 months.')).toBeOnTheScreen();
 });

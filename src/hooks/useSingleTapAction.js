@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useAction } from '../../hooks/useAction.js';
+import { useAction } from './useAction.js';
 
 const DOUBLE_TAP_MILLISECONDS = 400;
 
