@@ -39,9 +39,8 @@ function phraseQuestion(heading, language) {
   return heading[0].toUpperCase() + (heading === heading.toUpperCase() ? lowerCaseHeading : heading).slice(1);
 }
 
-/** Returns a manual's suggestions, most useful first, in the phone's language if the manual has it. */
-async function listCandidates(context, { manualId, languages }) {
-  const language = languages.find((code) => code === context.deviceLocale.getLanguageCode()) ?? languages[0];
+/** Returns a manual's suggestions in one language, most useful first. */
+async function listLanguageCandidates(context, manualId, language) {
   const rows = await selectHeadings(context.database, manualId, language);
   return rows
     .map(({ heading, hasSteps }) => ({ heading: heading.replace(HEADING_MARKUP_PATTERN, ''), hasSteps }))
@@ -56,6 +55,12 @@ async function listCandidates(context, { manualId, languages }) {
     })
     .filter(({ text, score }) => score > 0 && text.includes(' '))
     .sort((first, second) => second.score - first.score);
+}
+
+/** Prefers the phone's language, unless the manual has nothing to suggest in it, such as only a warranty page. */
+async function listCandidates(context, { manualId, languages }) {
+  const candidates = await listLanguageCandidates(context, manualId, context.deviceLocale.getLanguageCode());
+  return candidates.length > 0 ? candidates : listLanguageCandidates(context, manualId, languages[0]);
 }
 
 async function isAnsweredUnderHeading(context, { text, heading, manualId }, productId) {

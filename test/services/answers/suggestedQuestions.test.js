@@ -40,3 +40,12 @@ test('names the product when several are in scope', async () => {
 test('has none without manuals', async () => {
   expect(await listSuggestedQuestions(await openTestLibrary(), null)).toEqual([]);
 });
+
+test('uses the manual’s main language when its pages in the phone’s language suggest nothing', async () => {
+  const { context, productId } = await openLibraryWithManual([
+    typesetPage('# Nettoyer le filtre', 'Retirez le filtre et rincez-le sous le robinet chaque semaine.'),
+    typesetPage('# Rangement', 'Rangez toujours votre appareil dans un endroit sec et bien aéré.'),
+    typesetPage('# Limited warranty', 'We repair any manufacturing defect without charge for two years.'),
+  ]);
+  expect(await listSuggestedQuestions(context, productId)).toEqual(['Comment nettoyer le filtre ?']);
+});
