@@ -12,6 +12,7 @@ const LIST_MARKER_PATTERN = /^(?:[^A-Z0-9]|\(?\d{1,2}[.)]?)$/;
 // Dingbat fonts without a mapping yield their bullets as these characters.
 const DINGBAT_BULLET_PATTERN = /^[g-z§¨Øü\u0080-\u009f]$/;
 const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]{3}/;
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufefc]/;
 const WHITESPACE_PATTERN = /\s+/g;
 
 function measureGap(previous, run) {
@@ -34,9 +35,20 @@ function groupRuns(runs, isContinuation) {
   return lines;
 }
 
+/** Some PDFs draw the letters of a line from the last to the first. */
+function reverseBackwardRuns(runs) {
+  const precedesPrevious = (group, run) => {
+    const previous = group[group.length - 1];
+    return run.left < previous.left && continuesLine(run, previous) && !RIGHT_TO_LEFT_PATTERN.test(run.text);
+  };
+  return groupRuns(runs, precedesPrevious).flatMap((group) => group.reverse());
+}
+
 /** Groups runs into lines. A narrow gap still ends a line where other lines show that a column starts. */
 export function groupRunsIntoLines(runs) {
-  const lines = groupRuns(runs, (line, run) => continuesLine(line[line.length - 1], run));
+  const lines = groupRuns(reverseBackwardRuns(runs), (line, run) =>
+    continuesLine(line[line.length - 1], run),
+  );
   const lineCountsByLeft = new Map();
   for (const [{ left }] of lines) {
     lineCountsByLeft.set(Math.round(left), (lineCountsByLeft.get(Math.round(left)) ?? 0) + 1);

@@ -53,6 +53,11 @@ test('joins the fonts of one line', async () => {
   expect(await extractDrawnTexts(texts)).toEqual(['Press Start']);
 });
 
+test('reads letters that are drawn from the last to the first', async () => {
+  const texts = [...'Stop'].map((text, index) => ({ text, x: 40 + 6 * index, y: 400 })).reverse();
+  expect(await extractDrawnTexts(texts)).toEqual(['Stop']);
+});
+
 test('separates the cells of a row', async () => {
   expect(
     await extractDrawnTexts([

@@ -29,7 +29,7 @@ const RANGE_PATTERN =
   /^([A-Za-z]{0,3}[-:. ]?)(\d{1,4})\s*(?:[-–~…]|\.{2,3}|to|bis|à)\s*([A-Za-z]{0,3}[-:. ]?)(\d{1,4})$/;
 const SPACED_CODE_PATTERN = /^\d{1,2} [CE]$/;
 const SECOND_PART_PATTERN = /(?<=\d) ?\/ ?-(?=\d)/g;
-const LETTER_PREFIX_PATTERN = /^[A-Za-z]+[-:. ]?(?=\d+$)/;
+const LETTER_PREFIX_PATTERN = /^[A-Za-z]+[-:. ]?(?=\d{1,2}$)/;
 const CODE_PART_PATTERN = /[A-Z]+|\d+/g;
 const LEADING_ZERO_PATTERN = /^0+(?=\d)/;
 const DIGIT_PATTERN = /\d/;
@@ -135,7 +135,8 @@ const ERROR_PREFIX_PATTERN = /^(?:E|F|ERR?)\d/;
 const NON_CODE_KEY_PATTERN =
   /^(?:\d+(?:[AGHKLMSVWX]|[CKM]M|[CDM]L|[KM][GW]|[KMG]?HZ|[GMT]B|DB|LBS?|OZ|IN|FT|MIN|SEC|HRS?|RPM|BAR|PSI|KWH|[AP]M|ST|ND|RD|TH|D|M[23])|\d{2,}[CFP]|(?:CO|MP|USB|HDMI|IPX?|CR|LR|EN|ISO|IEC|DIN|NO|NR|FIG|ABB|TEL|PH|WPA|PM)\d.*|H2O|R(?:22|32|290|134A|410A|600A?))$/;
 
-const DRAWING_NUMBER_PATTERN = /^[A-DG-Z]0\d{3}/;
+// Drawing numbers, models and postal codes.
+const REFERENCE_NUMBER_PATTERN = /^[A-DG-Z][A-Z]{0,2}[- ]?\d{4}/;
 
 /** Tells whether a code starts as only error codes do: E5, F21, Err 3. */
 export function hasErrorPrefix(code) {
@@ -144,5 +145,5 @@ export function hasErrorPrefix(code) {
 
 /** Tells whether text with a code's shape is more likely something else, such as 230V, 40C or R600a. */
 export function isLikelyNonCode(code) {
-  return NON_CODE_KEY_PATTERN.test(normalizeCode(code)) || DRAWING_NUMBER_PATTERN.test(code);
+  return NON_CODE_KEY_PATTERN.test(normalizeCode(code)) || REFERENCE_NUMBER_PATTERN.test(code);
 }

@@ -26,6 +26,7 @@ const ANNOUNCED_CODE_PATTERN =
   /(?:[Ee]rror|[Ff]ault|[Cc]ode|Fehler(?:code)?|[Ee]rreur|shows|displays|affiche|zeigt)(?: message| number)?:? ([A-Za-z]{1,3}|\d{1,4})(?![\wÀ-ÿ°%’'-]|[:.,]\d| ?\d)|\b([A-Za-z]{2,3}) (?:error|(appears|is displayed|is shown|flashes|s.affiche|erscheint))/g;
 const WORD_AND_NUMBER_PATTERN = /^[a-z]{2,3}\W|^[A-Z][a-z]{1,2}(?<!Err?)\W|^[AI] /;
 const SHORT_CAPITALIZED_PATTERN = /^[A-Z][a-z]{1,2}$/;
+const NUMBER_SERIES_PATTERN = /^\d+(?:,|$)/;
 const FAULT_ANNOUNCEMENT_PATTERN = /^(?:error|fault|fehler|erreur)/i;
 const CONTROL_BEFORE_PATTERN =
   /(?:buttons?|keys?|press(?:ing)?|model(?:l|s)?|modèles?|type|fig(?:ure)?\.?|program(?:me|m)?s?|tasten?|touches?|boutons?|terminals?|fuse|zip|postal|pin)\s*["“„«([]?\s?$|\[$/i;
@@ -54,6 +55,7 @@ function isDisplayText(code) {
 }
 
 function isAcceptedLabel(codes, label, separator, explanation) {
+  if (NUMBER_SERIES_PATTERN.test(explanation)) return false;
   const isPunctuated = LABEL_PUNCTUATION_PATTERN.test(separator);
   if (!isPunctuated && explanation !== '' && !EXPLANATION_START_PATTERN.test(explanation)) {
     return (

@@ -1,6 +1,7 @@
 import { getLast, uniteBoxes } from '../structure/geometry.js';
 import { CODE_TOPIC_PATTERN, FAULT_TOPIC_PATTERN } from './codeContext.js';
 import {
+  classifyCode,
   computeHomoglyphKey,
   hasErrorPrefix,
   isCodeLine,
@@ -12,6 +13,7 @@ import { readProseEntries } from './proseEntries.js';
 import { readTableEntries } from './tableEntries.js';
 
 const MAX_INTRODUCTION_LENGTH = 240;
+const MISREAD_FOUR_PATTERN = /^a/;
 const MAX_TABLE_INTERRUPTION = 2;
 const MAX_MERGED_ENTRY_COUNT = 4;
 const MAX_LISTED_RANGE_SIZE = 10;
@@ -78,6 +80,21 @@ function listTables(blocks) {
   return tables;
 }
 
+/** OCR may read a table's "5E" as "SE". The manual's sentences can show which was printed. */
+function correctMisreadCodes(tableEntries, proseEntries) {
+  const tableKeys = tableEntries.flatMap(({ codes }) => codes.map(normalizeCode));
+  const undefinedCodes = proseEntries
+    .flatMap(({ codes }) => codes)
+    .filter((code) => classifyCode(code) === 'mixed' && !tableKeys.includes(normalizeCode(code)));
+  const correctCode = (code) => {
+    const misreadKey = computeHomoglyphKey(code.replace(MISREAD_FOUR_PATTERN, '4'));
+    return undefinedCodes.find((other) => computeHomoglyphKey(other) === misreadKey) ?? code;
+  };
+  return tableEntries.map((entry) =>
+    entry.sourceBlocks[0].isRecognized ? { ...entry, codes: entry.codes.map(correctCode) } : entry,
+  );
+}
+
 function createCitations(sourceBlocks) {
   const pageNumbers = [...new Set(sourceBlocks.map((block) => block.pageNumber))];
   return pageNumbers.map((pageNumber) => ({
@@ -141,7 +158,10 @@ export function extractErrorCodes(structuredPages) {
   const compareByPosition = (first, second) =>
     blockIndexes.get(first.sourceBlocks[0]) - blockIndexes.get(second.sourceBlocks[0]);
   const tableEntries = listTables(blocks).flatMap(readTableEntries);
-  const entries = [...tableEntries, ...readProseEntries(blocks, tableEntries)].sort(compareByPosition);
+  const proseEntries = readProseEntries(blocks, tableEntries);
+  const entries = [...correctMisreadCodes(tableEntries, proseEntries), ...proseEntries].sort(
+    compareByPosition,
+  );
 
   const entriesByKey = new Map();
   for (const entry of entries) {

@@ -34,7 +34,8 @@ const MAX_MARKER_LENGTH = 9;
 const MARKER_SEARCH_LINE_COUNT = 12;
 const BARE_NUMBER_PATTERN = /^[1-9]\d?$/;
 const BARE_STEP_PATTERN = /^([1-9]\d?) (?=[A-ZÀ-Þ][a-zà-ÿ ’'])/;
-const MID_SENTENCE_PATTERN = /^(?:[a-zà-ÿ]{2}|[.,)”])/;
+const CLOSING_PUNCTUATION_PATTERN = /^[.,)”](?: |$)/;
+const MID_SENTENCE_PATTERN = /^[a-zà-ÿ]{2}/;
 const FIGURE_REFERENCE_PATTERN = /^\(\d+\) [a-zà-ÿ]/;
 const SECTION_LETTER_PATTERN = /^[A-H]\.$/;
 const ICON_PATTERN = /\s*[\ue000-\uf8ff]+\s*/g;
@@ -100,7 +101,7 @@ function attachLoneMarkers(lines) {
     };
     attachedIndexes.add(markerIndex);
   });
-  return markedLines.filter((_, index) => !attachedIndexes.has(index));
+  return markedLines.filter(({ text }, index) => !attachedIndexes.has(index) && text !== '•');
 }
 
 /** A gap is within a line if the text above or below runs across it, and no column starts after it. */
@@ -111,6 +112,7 @@ function isGapWithinLine(first, second, nearbyLines) {
   const alignedLines = nearbyLines.filter(
     (line) => line !== second && Math.abs(line.left - second.left) <= EDGE_TOLERANCE * size,
   );
+  if (CLOSING_PUNCTUATION_PATTERN.test(second.text)) return true;
   if (alignedLines.length > 1) return false;
   const surroundsIcon =
     alignedLines.length === 0 && second.order === first.order + 1 && MID_SENTENCE_PATTERN.test(second.text);
@@ -168,6 +170,6 @@ export function assembleLines(fragments) {
   const lines = splitFusedCells(joinStretchedLines(attachLoneMarkers(fragments)));
   return lines
     .map((line) => separateMarker(line, lines))
-    .filter((line) => line.text !== '' && line.text !== '•')
+    .filter((line) => line.text !== '')
     .sort(compareByCenterY);
 }

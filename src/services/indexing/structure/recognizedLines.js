@@ -10,9 +10,11 @@ const EDGE_TOLERANCE = 0.3;
 const MIN_LARGER_RATIO = 1.15;
 const MAX_SMALLER_RATIO = 0.8;
 const MIN_MEASURABLE_LENGTH = 4;
+const MAX_SPECK_HEIGHT = 0.45;
+const MAX_SPECK_LENGTH = 2;
 const MIN_BODY_LINE_LENGTH = 15;
 const MISREAD_BULLET_PATTERN =
-  /^(?:[+.°¢©®=~«€#&:] ?|[emox] |[*»:3][k*%] |[I[D]?> )(?=[^»]*$)(?=[A-ZÀ-Þ][a-zà-ÿ'’])|^[+.°¢©®]$/;
+  /^(?:[+.°¢©®=~«€#&:] ?|[emox] |[*»:3][k*%] |[I[D]?> )(?=[^»]*$)(?=[A-ZÀ-Þ][a-zà-ÿ'’])|^[+.°¢©®;]$/;
 const MISREAD_SIGN_PATTERN =
   /^\S{1,3} (?=(?:WARNING|CAUTION|DANGER|WARNUNG|VORSICHT|ACHTUNG|AVERTISSEMENT|ATTENTION|NOTE|HINWEIS)\b)/;
 const CAPITAL_PATTERN = /[A-ZÀ-Þ]/g;
@@ -95,7 +97,10 @@ export function normalizeRecognizedLines(skewedLines) {
     0.5,
   );
   const bodyCharacterWidth = computeQuantile(bodyLines.map(measureCharacterWidth), 0.5);
-  return lines.map((line) =>
-    resizeLine(line, getCenterY(line), bodyHeight * estimateSizeRatio(line, bodyHeight, bodyCharacterWidth)),
-  );
+  return lines.map((line) => {
+    // A speck is a bullet or dirt. As a bullet, it is dropped later if no text follows it.
+    const isSpeck = line.size < MAX_SPECK_HEIGHT * bodyHeight && line.text.length <= MAX_SPECK_LENGTH;
+    const size = bodyHeight * estimateSizeRatio(line, bodyHeight, bodyCharacterWidth);
+    return resizeLine(isSpeck ? { ...line, text: '•' } : line, getCenterY(line), size);
+  });
 }

@@ -1,5 +1,5 @@
 import { isCodeLine } from '../errorCodes/codeSyntax.js';
-import { computeShare, overlapsHorizontally, uniteBoxes } from './geometry.js';
+import { computeShare, getLast, overlapsHorizontally, uniteBoxes } from './geometry.js';
 import { groupIntoParagraphs, joinParagraphText } from './paragraphs.js';
 import { isColumnHeaderText } from './vocabulary.js';
 
@@ -8,6 +8,7 @@ const MAX_HEADER_CELL_LENGTH = 45;
 const MIN_HEADER_WORD_SHARE = 0.5;
 const MIN_HEADED_ROW_COUNT = 3;
 const MIN_NUMERIC_SHARE = 0.6;
+const VALUE_START_PATTERN = /^\d[\d ,.]*[^.)\d].{0,20}$/;
 const DIGIT_PATTERN = /\d/;
 const SENTENCE_PATTERN = /[a-z]{5}\.$/;
 
@@ -46,6 +47,31 @@ function isSetApart(row, bodyRows) {
   return columnIndexes.every(hasOwnFont) || (row.cells.length > 2 && columnIndexes.some(headsNumbers));
 }
 
+/** Splits "Power | Oven, Grill | 900 W, 1200 W" into a row for each value, which all repeat the first cell. */
+function splitValueRows(cells) {
+  const [key, ...itemLists] = cells.map((text) => text.split('\n'));
+  const values = getLast(itemLists);
+  const isParallel =
+    itemLists.length > 1 &&
+    values.length > 1 &&
+    values.every((text) => VALUE_START_PATTERN.test(text)) &&
+    itemLists.every((items) => items.length === values.length);
+  return isParallel
+    ? values.map((_, index) => [key.join('\n'), ...itemLists.map((items) => items[index])])
+    : [cells];
+}
+
+function createRowBlock(cells, lines, columnHeaders) {
+  return {
+    type: 'tableRow',
+    text: cells.filter(Boolean).join(' ').replaceAll('\n', ' '),
+    box: uniteBoxes(lines.map((line) => line.box)),
+    cells,
+    ...(columnHeaders && { columnHeaders }),
+    isWarning: false,
+  };
+}
+
 /** Returns the headers of an earlier table that has the same columns, which this table then continues. */
 function inheritHeaders(previousTable, columnBounds) {
   if (previousTable?.columnBounds.length !== columnBounds.length) return undefined;
@@ -81,14 +107,7 @@ export function readTable({ rows: lineRows, columnBounds }, style, previousTable
       // With no rows below, the words would be lost.
       if (fullRows.length === 1) items.push({ lines });
     } else {
-      items.push({
-        type: 'tableRow',
-        text: row.cells.filter(Boolean).join(' ').replaceAll('\n', ' '),
-        box: uniteBoxes(lines.map((line) => line.box)),
-        cells: row.cells,
-        ...(columnHeaders && { columnHeaders }),
-        isWarning: false,
-      });
+      items.push(...splitValueRows(row.cells).map((cells) => createRowBlock(cells, lines, columnHeaders)));
     }
   }
   return { items, table: { columnBounds, columnHeaders } };

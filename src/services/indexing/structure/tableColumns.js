@@ -23,6 +23,9 @@ const MAX_ENCLOSED_LINE_SHARE = 0.4;
 const MAX_LINE_COUNT_RATIO = 5;
 const MAX_GUTTER_WIDTH = 3;
 const MAX_HEADER_OFFSET = 3;
+const MIN_LIST_ITEM_COUNT = 2;
+const MIN_TWIN_WIDTH_RATIO = 0.85;
+const MIN_TEXT_COLUMN_WIDTH = 16;
 const MIN_ROW_COUNT = 2;
 const MIN_PROSE_ROW_COUNT = 4;
 const MIN_ALTERNATION_COUNT = 3;
@@ -58,6 +61,7 @@ function describeColumn(lines, style, nextLines = []) {
     headerLines: lines.filter((line) => line.marker === null && isColumnHeaderText(line.text)),
     codeLines,
     hasCodes: codeLines.length > 0,
+    hasList: lines.filter(({ marker }) => marker !== null).length >= MIN_LIST_ITEM_COUNT,
     hasLabels: computeShare(lines, isLabelLine) >= MIN_LABEL_SHARE,
     isProse:
       computeQuantile(
@@ -119,9 +123,15 @@ function findSharedHeader(left, right) {
   return null;
 }
 
-function areRowsAligned(left, right, style) {
+function areRowsAligned(left, right, style, isFirstPair = false) {
   const order = classifyDrawingOrder(left, right, style);
   const widthRatio = Math.min(left.width / right.width, right.width / left.width);
+  // Two procedures side by side can match line for line.
+  const isIndependent =
+    order === 'drawnByColumn'
+      ? widthRatio >= MIN_TWIN_WIDTH_RATIO
+      : order === 'unknownOrder' && left.hasList && widthRatio >= MIN_PROSE_WIDTH_RATIO;
+  if (isFirstPair && isIndependent && left.width >= MIN_TEXT_COLUMN_WIDTH * style.bodySize) return false;
   const isProsePair =
     left.isProse && right.isProse && widthRatio >= MIN_PROSE_WIDTH_RATIO && order !== 'drawnByRow';
   const minShare = MIN_ALIGNED_SHARES[isProsePair ? 'prose' : order];
@@ -168,7 +178,8 @@ function extendsTable(table, column, style) {
   // Signal words in the margin line up with the text beside them, but make no table of it.
   if (startsSecondTable(table, column) || (table.length === 1 && column.hasLabels)) return false;
   if (table.some((other) => findSharedHeader(other, column))) return true;
-  if (areCodesAligned(table, column, style) || areRowsAligned(table[0], column, style)) return true;
+  if (areCodesAligned(table, column, style) || areRowsAligned(table[0], column, style, table.length === 1))
+    return true;
   if (table.length === 1) return false;
   // A sparse column of a table that is already established needs only its own cells to line up.
   const isSparse = !column.isProse && column.lines.every((line) => line.top < measureBounds(table).bottom);

@@ -5,7 +5,7 @@ import { compareByCenterY, computeQuantile, getCenterY, getLast, splitIntoGroups
 import { resolveMergedCells } from './mergedCells.js';
 import { areSeparateValues, continuesSentence, measureExtraGap } from './paragraphs.js';
 import { listCodeLines } from './tableColumns.js';
-import { isColumnHeaderText, SENTENCE_END_PATTERN } from './vocabulary.js';
+import { isColumnHeaderText, LOWER_CASE_START_PATTERN, SENTENCE_END_PATTERN } from './vocabulary.js';
 
 // Distances are in font sizes.
 const LEVEL_TOLERANCE = 0.3;
@@ -27,7 +27,7 @@ const SCORES = {
   drawnRowStart: 3,
   drawnAcross: -1,
   newKey: 0.8,
-  headerEnd: 2,
+  headerEnd: 5,
   newValue: 2.5,
   unpaddedCut: -1.6,
   splitKeySentence: -4,
@@ -70,13 +70,19 @@ function scoreKeyBreak(above, below, style) {
   return isNewKey ? SCORES.newKey : SCORES.newKey / 2;
 }
 
-function endsHeader(level, above, below) {
-  const isHeader = (line) => line.marker === null && isColumnHeaderText(line.text);
-  return (
-    isHeader(above) &&
-    !continuesSentence(above, below) &&
-    level.filter(({ line }) => isHeader(line)).length > 1
-  );
+/** Favours a cut below the column headers, which may stand on slightly different levels. */
+function scoreHeaderEnds(levels) {
+  const countHeaders = (level = []) =>
+    level.filter(({ line }) => line.marker === null && isColumnHeaderText(line.text)).length;
+  return levels.map((level, index) => {
+    const above = levels[index - 1];
+    const followsHeaders =
+      above && countHeaders(above) === above.length && above.length + countHeaders(levels[index - 2]) > 1;
+    const continuesHeaders =
+      countHeaders(level) === level.length ||
+      level.some(({ line }) => LOWER_CASE_START_PATTERN.test(line.text) && !isCodeLine(line.text));
+    return followsHeaders && !continuesHeaders ? SCORES.headerEnd : 0;
+  });
 }
 
 function scoreCellBreak(above, below, style) {
@@ -125,10 +131,10 @@ function scoreTextBreaks(levels, keyIndex, style) {
       if (!last || last.levelIndex === levelIndex) continue;
       const isKey = columnIndex === keyIndex;
       const score = (isKey ? scoreKeyBreak : scoreCellBreak)(last.line, line, style);
-      const headerScore = endsHeader(levels[last.levelIndex], last.line, line) ? SCORES.headerEnd : 0;
+
       const startsValue = !isKey && score === 0 && areSeparateValues(last.line, line);
       for (let cut = last.levelIndex + 1; cut <= levelIndex; cut += 1) {
-        scores[cut] += score + headerScore;
+        scores[cut] += score;
         // Counted once, or a table with many value columns would be cut inside its keys.
         if (startsValue) valueScores[cut] = SCORES.newValue;
       }
@@ -153,7 +159,7 @@ function scoreGaps(levels, keyIndex, style) {
 }
 
 function scoreCuts(levels, keyIndex, style) {
-  return [scoreDrawingOrder, scoreTextBreaks, scoreGaps]
+  return [scoreDrawingOrder, scoreHeaderEnds, scoreTextBreaks, scoreGaps]
     .map((scoreLevels) => scoreLevels(levels, keyIndex, style))
     .reduce((sums, scores) => sums.map((sum, index) => sum + scores[index]));
 }

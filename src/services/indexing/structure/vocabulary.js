@@ -1,7 +1,7 @@
 // The few words and marks that the layout rules recognize, in English, German and French.
 
 const BULLET = String.raw`[•·‣⁃∙⋅・※★☆♦⚪⚫→⇒☛☞\u0250-\u02af\u25a0-\u25ff\u2700-\u2775\u2794-\u27bf\u2b1b-\u2b2f\ue000-\uf8ff]`;
-const DASH_BULLET = String.raw`[-–—*>»]`;
+const DASH_BULLET = String.raw`[-–—−‒*>»]`;
 const STEP_NUMBER = String.raw`\(?\d{1,2}[.)*]|\(?[a-h]\)|[a-h]\.|[①-⑳❶-❿]`;
 
 export const LIST_ITEM_PATTERN = new RegExp(

@@ -295,6 +295,18 @@ describe('tables', () => {
     expect((await extractCodes(createTablePage(rows))).map(({ code }) => code)).toEqual(expectedCodes);
   });
 
+  test('corrects a misread code by a sentence that names it', async () => {
+    const table = photographLayout(
+      createTablePage([
+        ['Code', 'Meaning'],
+        ['dE', 'Door open'],
+        ['SE', 'Filter blocked'],
+      ]),
+    );
+    const sentence = createTextPage(['Clean the filter if the display shows 5E.'], placeTitle('Care'));
+    expect(await extractTexts(sentence, table)).toEqual({ dE: 'Door open', '5E': 'Filter blocked' });
+  });
+
   test('cites the row', async () => {
     const [, { citations }] = await extractCodes(
       createTablePage([

@@ -46,6 +46,20 @@ describe('reading order', () => {
     expect(texts).toEqual([title.text, FILTER_TEXT, STORAGE_TEXT]);
   });
 
+  test('reads two procedures that match line for line as columns', () => {
+    const createSteps = (key) => [
+      `1. Press the ${key} key on the remote control.`,
+      '2. Choose the hour.',
+      '3. Confirm.',
+      '4. Wait.',
+    ];
+    const blocks = readBlocks(
+      placeLines(createSteps('On'), 50, 130),
+      placeLines(createSteps('Off'), 310, 130),
+    );
+    expect(blocks.map(({ marker }) => marker)).toEqual(['1.', '2.', '3.', '4.', '1.', '2.', '3.', '4.']);
+  });
+
   test('joins a sentence that continues in the next column', () => {
     const lines = wrapText(FILTER_TEXT, 160);
     expect(readTexts(placeLines(lines.slice(0, 2), 50, 130), placeLines(lines.slice(2), 310, 130))).toEqual([
@@ -259,6 +273,18 @@ describe('tables', () => {
       'Duration (h:min)',
       'Water (litres)',
       'Energy (kWh)',
+    ]);
+  });
+
+  test('repeats a group label for each of its values', () => {
+    const rows = [
+      ['Supply', 'Mains', '230 V'],
+      ['Power', 'Oven\nGrill', '900 W\n1200 W'],
+      ['Weight', 'Net', '14 kg'],
+    ];
+    expect(readCells(createLayout(placeTable(rows, { widths: [100, 100, 100] }))).slice(1, 3)).toEqual([
+      ['Power', 'Oven', '900 W'],
+      ['Power', 'Grill', '1200 W'],
     ]);
   });
 
