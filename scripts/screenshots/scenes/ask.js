@@ -1,7 +1,9 @@
+import { expect } from '@playwright/test';
 import { FAKE_LINKS } from '../../../dev/standIns/httpAdapter.js';
 import { createProductLink } from '../../../src/services/products/productLink.js';
 import { openPreview, setControls } from '../../preview/previewPage.js';
 import { scene } from '../scene.js';
+import { waitForPageImages } from '../waitForPageImages.js';
 
 const READ_TIMEOUT_MILLISECONDS = 120_000;
 const LONG_PRODUCT_NAME = 'The slimline dishwasher in the holiday cottage by the lake, next to the boiler';
@@ -12,6 +14,14 @@ function waitUntilRead(page) {
     .getByRole('progressbar')
     .first()
     .waitFor({ state: 'hidden', timeout: READ_TIMEOUT_MILLISECONDS });
+}
+
+function waitForCitationThumbnails(page, t) {
+  const [labelStart] = t('ask:citation.label', { pageNumber: '|' }).split('|');
+  const citations = page.getByRole('button', { name: labelStart });
+  return expect(citations.filter({ hasNot: page.locator('img') })).toHaveCount(0, {
+    timeout: READ_TIMEOUT_MILLISECONDS,
+  });
 }
 
 function createControls(page, t) {
@@ -45,6 +55,7 @@ function createControls(page, t) {
         .getByRole('button', { name: t('ask:deleteQuestion', { text }) })
         .first()
         .waitFor();
+      await waitForCitationThumbnails(page, t);
     },
   };
 }
@@ -98,7 +109,7 @@ scene('ask', async ({ page, t, capture }) => {
   await sendQuestion('How do I clean the filter?');
   await capture('ask-steps');
   await setControls(page, { languageModel: 'echo' });
-  await sendQuestion('How do I add rinse aid?');
+  await sendQuestion('how to clean the filter');
   await capture('ask-model-wording');
 
   await openTab('Home');
@@ -151,6 +162,7 @@ scene('translation', async ({ page, t, capture }) => {
   await capture('translation-answer-offer');
   await pressButton(/Bedienungsanleitung/);
   await page.getByRole('button', { name: t('viewer:modes.translation'), exact: true }).click();
+  await waitForPageImages(page);
   await capture('translation-pack-offer');
 
   const pressPackButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();

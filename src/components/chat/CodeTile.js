@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     maxWidth: '45%',
     minHeight: SIZES.tile,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.small,
+    paddingHorizontal: SPACING.tiny,
     borderRadius: RADII.tile,
   },
 });

@@ -31,12 +31,12 @@ function selectShownPassage(passage, translation, showsManualWords) {
   };
 }
 
-function getPassageLabel(passage, index, passages, manuals, t) {
-  if (passage.isGenerated) return t('answer.generated');
-  const hasSeveralProducts = passages.some(({ productId }) => productId !== passage.productId);
+function getPassageLabel(passage, index, { passages, manuals, hasProductLabel }, t) {
   const productName = manuals.find((manual) => manual.productId === passage.productId)?.productName;
-  if (hasSeveralProducts && productName) return productName;
-  return t(index === 0 ? 'answer.fromManual' : 'answer.alsoRelevant');
+  const hasSeveralProducts = passages.some(({ productId }) => productId !== passage.productId);
+  const sourceLabel = t(index === 0 ? 'answer.fromManual' : 'answer.alsoRelevant');
+  const shownName = (hasProductLabel || hasSeveralProducts) && productName;
+  return passage.isGenerated ? joinDetails(shownName, t('answer.generated')) : shownName || sourceLabel;
 }
 
 function formatCopiedText(passages, manuals, t) {
@@ -62,8 +62,18 @@ function AnswerTranslationStatus({ query }) {
   ));
 }
 
-/** An answer's passages and actions. `translationQuery` holds the result of translatePassages. */
-export function AnswerCard({ passages, manuals, isTranslationShown, translationQuery, onToggleTranslation }) {
+/**
+ * An answer's passages and actions. With `hasProductLabel`, each passage is headed by its product's name.
+ * `translationQuery` holds the result of translatePassages.
+ */
+export function AnswerCard({
+  passages,
+  manuals,
+  hasProductLabel,
+  isTranslationShown,
+  translationQuery,
+  onToggleTranslation,
+}) {
   const { t } = useTranslation('ask');
   const [showsManualWords, setShowsManualWords] = useState(false);
   const results = isTranslationShown ? translationQuery.data : undefined;
@@ -81,7 +91,7 @@ export function AnswerCard({ passages, manuals, isTranslationShown, translationQ
           {index > 0 && <Divider />}
           <PassageView
             passage={passage}
-            label={getPassageLabel(passage, index, passages, manuals, t)}
+            label={getPassageLabel(passage, index, { passages, manuals, hasProductLabel }, t)}
             manuals={manuals}
           />
         </Fragment>

@@ -22,10 +22,12 @@ function SavedAnswer({ question, manuals }) {
     isEnabled: isTranslationShown,
   });
   const toggle = useAction(() => setTranslationShown(context, id, !isTranslationShown));
+  const hasSeveralProducts = manuals.some(({ productId }) => productId !== manuals[0].productId);
   return (
     <AnswerCard
       passages={passages}
       manuals={manuals}
+      hasProductLabel={question.productId === null && hasSeveralProducts}
       isTranslationShown={isTranslationShown}
       translationQuery={translationQuery}
       onToggleTranslation={toggle.run}

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   passage: { gap: SPACING.gap },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   titles: { flex: 1, alignItems: 'flex-start' },
-  blocks: { gap: 6 },
+  blocks: { gap: SPACING.small },
 });

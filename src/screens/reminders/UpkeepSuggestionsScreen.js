@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { ButtonRow } from '../../components/common/ButtonRow.js';
 import { Card } from '../../components/common/Card.js';
@@ -34,24 +34,24 @@ function SuggestionCard({ suggestion, onAdd, onDismiss }) {
         subtitle={t('interval', { count: intervalDays })}
       />
       <ManualQuote source={suggestion} onPress={() => openInstructions(suggestion)} />
-      <ButtonRow>
-        <Button
-          isCompact
-          icon="plus"
-          label={t('actions.add')}
-          accessibleLabel={t('suggestions.addLabel', { title })}
-          style={styles.button}
-          onPress={() => onAdd(suggestion)}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('suggestions.dismiss')}
-          accessibleLabel={t('suggestions.dismissLabel', { title })}
-          style={styles.button}
-          onPress={() => onDismiss(suggestion)}
-        />
-      </ButtonRow>
+      <View style={styles.buttons}>
+        <ButtonRow>
+          <Button
+            isCompact
+            icon="plus"
+            label={t('actions.add')}
+            accessibleLabel={t('suggestions.addLabel', { title })}
+            onPress={() => onAdd(suggestion)}
+          />
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('suggestions.dismiss')}
+            accessibleLabel={t('suggestions.dismissLabel', { title })}
+            onPress={() => onDismiss(suggestion)}
+          />
+        </ButtonRow>
+      </View>
     </Card>
   );
 }
@@ -105,5 +105,5 @@ export function UpkeepSuggestionsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.tiny, paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
-  button: { marginTop: SPACING.gap },
+  buttons: { marginTop: SPACING.gap },
 });

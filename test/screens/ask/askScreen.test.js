@@ -59,6 +59,14 @@ describe('an answer', () => {
     ]);
   });
 
+  test('names its product if the question was about all products', async () => {
+    await renderAsk({ seed: addTwoProducts });
+    await sendQuestion(FILTER_QUESTION);
+    await screen.findByText(FILTER_STEP);
+
+    expect(screen.getByText('Dishwasher')).toBeOnTheScreen();
+  });
+
   test('comes only from the product in scope', async () => {
     await renderAsk({ seed: addTwoProducts });
     await pressControl('Asking about: All products');
