@@ -22,12 +22,12 @@ export async function updateManual(context, manualId, values) {
   context.changes.publishChange('manuals');
 }
 
-/** Stops the manual's job, runs `task`, and lets the queue continue from the state that `task` left. */
-export async function runWithJobStopped(context, manualId, task) {
-  await context.manualQueue.cancelManuals([manualId]);
+/** Stops the jobs of `manualIds`, runs `task`, and lets the queue continue from the state that `task` left. */
+export async function runWithJobsStopped(context, manualIds, task) {
+  await context.manualQueue.cancelManuals(manualIds);
   try {
     return await task();
   } finally {
-    context.manualQueue.enqueueManual(manualId);
+    manualIds.forEach((manualId) => context.manualQueue.enqueueManual(manualId));
   }
 }

@@ -8,11 +8,9 @@ import {
   updateReadPageCount,
 } from '../../database/manuals.js';
 import { selectManualFiles } from '../../database/referencedFiles.js';
-import { truncateWriteAheadLog } from '../../database/writeAheadLog.js';
 import { AppError } from '../errors.js';
-import { deleteLibraryFiles } from '../library/libraryFiles.js';
-import { getManualCacheDirectory } from '../library/paths.js';
-import { NO_ERROR, requireManual, runWithJobStopped, updateManual } from './manualRows.js';
+import { eraseDeletedContent } from '../library/eraseDeletedContent.js';
+import { NO_ERROR, requireManual, runWithJobsStopped, updateManual } from './manualRows.js';
 import { normalizeTitle } from './manualTitle.js';
 
 export { shareManual } from './shareManual.js';
@@ -59,7 +57,7 @@ export function saveLastViewedPage(context, manualId, pageNumber) {
 
 /** Deletes a manual with its pages, search index and files. Deleting it again does nothing. */
 export async function deleteManual(context, manualId) {
-  const files = await runWithJobStopped(context, manualId, () =>
+  const files = await runWithJobsStopped(context, [manualId], () =>
     context.database.runTransaction(async (transaction) => {
       const manualFiles = await selectManualFiles(transaction, manualId);
       await deleteManualRow(transaction, manualId);
@@ -67,12 +65,7 @@ export async function deleteManual(context, manualId) {
     }),
   );
   context.changes.publishChange('manuals', 'index', 'capture', 'questions', 'reminders');
-  await deleteLibraryFiles(
-    context,
-    files.map((file) => file.path),
-  );
-  await context.fileStore.deleteDirectory(getManualCacheDirectory(context, manualId));
-  await truncateWriteAheadLog(context.database);
+  await eraseDeletedContent(context, { files, manualIds: [manualId] });
 }
 
 /**

@@ -4,7 +4,7 @@ import { AppError } from '../errors.js';
 import { deleteLibraryFiles } from '../library/libraryFiles.js';
 import { requireProduct } from '../products/products.js';
 import { MAX_PHOTO_PAGE_COUNT } from './limits.js';
-import { createManualRow, NO_ERROR, requireManual, runWithJobStopped } from './manualRows.js';
+import { createManualRow, NO_ERROR, requireManual, runWithJobsStopped } from './manualRows.js';
 import { normalizeTitle } from './manualTitle.js';
 import { deleteThumbnail } from './pageImages.js';
 import { insertPhotoPages } from './storeManualFile.js';
@@ -56,7 +56,7 @@ export async function savePhotoPages(context, { productId, manualId, title, imag
       await onTransaction?.(transaction);
       return appendPages(context, transaction, manual, imagePaths);
     });
-  const manual = await (manualId ? runWithJobStopped(context, manualId, savePages) : savePages());
+  const manual = await (manualId ? runWithJobsStopped(context, [manualId], savePages) : savePages());
   context.changes.publishChange('manuals');
   context.manualQueue.enqueueManual(manual.id);
   return manual;
@@ -64,7 +64,7 @@ export async function savePhotoPages(context, { productId, manualId, title, imag
 
 /** Replaces one page's photo and queues that page for reading. `onTransaction` is as in savePhotoPages. */
 export async function replaceManualPage(context, { manualId, pageNumber, imagePath }, onTransaction) {
-  const previousPage = await runWithJobStopped(context, manualId, () =>
+  const previousPage = await runWithJobsStopped(context, [manualId], () =>
     context.database.runTransaction(async (transaction) => {
       await requirePhotoManual(transaction, manualId);
       const page = await selectManualPage(transaction, manualId, pageNumber);

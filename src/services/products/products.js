@@ -8,12 +8,11 @@ import {
   updateProductRow,
 } from '../../database/products.js';
 import { selectProductFiles } from '../../database/referencedFiles.js';
-import { truncateWriteAheadLog } from '../../database/writeAheadLog.js';
 import { getTimestamp } from '../dates.js';
 import { AppError } from '../errors.js';
 import { foldText } from '../foldText.js';
-import { deleteLibraryFiles } from '../library/libraryFiles.js';
-import { getManualCacheDirectory } from '../library/paths.js';
+import { eraseDeletedContent } from '../library/eraseDeletedContent.js';
+import { runWithJobsStopped } from '../manuals/manualRows.js';
 import { syncWarrantyReminder } from '../reminders/warrantyReminder.js';
 import { productSchema } from './productSchema.js';
 
@@ -86,19 +85,13 @@ export async function updateProduct(context, productId, input) {
 /** Deletes a product with its manuals, search index, questions, reminders and files. */
 export async function deleteProduct(context, productId) {
   const manualIds = (await selectProductManuals(context.database, productId)).map((manual) => manual.id);
-  await context.manualQueue.cancelManuals(manualIds);
-  const files = await context.database.runTransaction(async (transaction) => {
-    const productFiles = await selectProductFiles(transaction, productId);
-    await deleteProductRow(transaction, productId);
-    return productFiles;
-  });
-  context.changes.publishChange('products', 'manuals', 'index', 'questions', 'reminders');
-  await deleteLibraryFiles(
-    context,
-    files.map((file) => file.path),
+  const files = await runWithJobsStopped(context, manualIds, () =>
+    context.database.runTransaction(async (transaction) => {
+      const productFiles = await selectProductFiles(transaction, productId);
+      await deleteProductRow(transaction, productId);
+      return productFiles;
+    }),
   );
-  for (const manualId of manualIds) {
-    await context.fileStore.deleteDirectory(getManualCacheDirectory(context, manualId));
-  }
-  await truncateWriteAheadLog(context.database);
+  context.changes.publishChange('products', 'manuals', 'index', 'questions', 'reminders');
+  await eraseDeletedContent(context, { files, manualIds });
 }

@@ -50,6 +50,16 @@ describe('while page 2 of 3 is being read', () => {
     return operation;
   }
 
+  test('a product deletion that fails lets the reading continue', async () => {
+    await context.database.executeScript(
+      "CREATE TRIGGER failDeletion BEFORE DELETE ON products BEGIN SELECT RAISE(ABORT, 'write failed'); END",
+    );
+
+    await expect(resumeDuring(deleteProduct(context, library.productId))).rejects.toThrow('write failed');
+
+    expect((await waitForManual(context, manualId)).status).toBe('ready');
+  });
+
   test('the manual shows its progress', async () => {
     expect(await getManual(context, manualId)).toMatchObject({
       status: 'indexing',
