@@ -4,6 +4,7 @@ import { showSuccessToast } from '../../components/common/feedback.js';
 import { Screen } from '../../components/common/Screen.js';
 import { StackHeader } from '../../components/common/ScreenHeader.js';
 import { QueryFallback, StateView } from '../../components/common/StateView.js';
+import { TouchShield } from '../../components/common/TouchShield.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { describeError } from '../../locales/formatters.js';
@@ -61,7 +62,13 @@ function BackupRun({ header, navigation }) {
     );
   }
 
-  const cancelButton = <Button label={t('actions.cancel')} variant="secondary" onPress={navigation.goBack} />;
+  // Cancel appears where "Save and back up" or "Try again" was just pressed.
+  const cancelButton = (
+    <>
+      <Button label={t('actions.cancel')} variant="secondary" onPress={navigation.goBack} />
+      <TouchShield />
+    </>
+  );
   return (
     <Screen header={header} footer={cancelButton}>
       <OperationProgress

@@ -6,6 +6,7 @@ import { showSuccessToast } from '../../components/common/feedback.js';
 import { Notice } from '../../components/common/Notice.js';
 import { Screen } from '../../components/common/Screen.js';
 import { StateView } from '../../components/common/StateView.js';
+import { TouchShield } from '../../components/common/TouchShield.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { describeError, formatDate } from '../../locales/formatters.js';
@@ -38,8 +39,7 @@ export function ReviewStep({ header, file, backup, currentProductCount, onPickAg
     },
   );
 
-  const startOrConfirm = () => (currentProductCount === 0 ? restoration.run() : setIsConfirming(true));
-  const pickAgainButton = <Button label={t('restore.pickAgain')} variant="text" onPress={onPickAgain} />;
+  const requestRestore = () => (currentProductCount === 0 ? restoration.run() : setIsConfirming(true));
   const backupDate = formatDate(backup.summary.createdAt);
 
   function renderFooter() {
@@ -49,9 +49,11 @@ export function ReviewStep({ header, file, backup, currentProductCount, onPickAg
         <Button
           label={t(error ? 'actions.retry' : 'restore.start')}
           icon="backup-restore"
-          onPress={startOrConfirm}
+          onPress={requestRestore}
         />
-        {pickAgainButton}
+        <Button label={t('restore.pickAgain')} variant="text" onPress={onPickAgain} />
+        {/* These buttons appear where "Unlock backup" or Cancel was just pressed. */}
+        <TouchShield />
       </>
     );
   }
