@@ -3,15 +3,15 @@
 import { AppError } from '../../errors.js';
 import { createDamagedError } from './validation.js';
 
-export const FORMAT_VERSION = 1;
-export const ITERATION_COUNT = 600_000;
+const FORMAT_VERSION = 1;
+const ITERATION_COUNT = 600_000;
 export const DEFAULT_CHUNK_BYTES = 1024 * 1024;
 export const HEADER_BYTES = 121;
 export const TAG_BYTES = 16;
 
 // These caps bound the time and the memory that a crafted header can demand.
-export const MAX_ITERATION_COUNT = 10_000_000;
-export const MAX_CHUNK_BYTES = 4 * 1024 * 1024;
+const MAX_ITERATION_COUNT = 10_000_000;
+const MAX_CHUNK_BYTES = 4 * 1024 * 1024;
 
 const SIGNATURE = new TextEncoder().encode('DOGEARBK');
 const FILE_KEY_INFO = new TextEncoder().encode('dogear backup v1');
