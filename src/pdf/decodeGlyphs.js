@@ -26,6 +26,11 @@ const SYMBOL_CODE_CHARACTER_PATTERN =
 const SPLIT_LIGATURE_PATTERN =
   /((?<!ei|ie|ro)fl|(?<![wWhH]i-?|[dD]é|Pro)fi|(?<=\b(?:[Dd]i|[EeAa]|[Ss]u)|hau|[Ss]ou)ff) (?=[a-zà-ÿ])/g;
 
+const ICON_LETTER_PATTERN = /^ ?[a-z] ?$/;
+// Gaps are in font sizes.
+const MIN_ICON_GAP = 0.1;
+const MAX_ICON_GAP = 0.9;
+
 const SUSPECT_TEXT_PATTERN = /f[fil] |[\uf020-\uf07e]/;
 
 function decodeGlyphIndex(character) {
@@ -61,6 +66,22 @@ export function decodeGlyphIndexFonts(runs) {
   return runs.map((run) =>
     decodableFonts.includes(run.fontName) ? { ...run, text: decodeGlyphIndexes(run.text) } : run,
   );
+}
+
+/**
+ * An icon font without a mapping yields plain letters. A lone letter between words of another font, in a font
+ * that sets no word on the page, is such an icon.
+ */
+export function removeInlineIcons(runs) {
+  const wordFonts = new Set(runs.filter((run) => run.text.trim().length > 1).map((run) => run.fontName));
+  return runs.map((run, index) => {
+    if (wordFonts.has(run.fontName) || !ICON_LETTER_PATTERN.test(run.text)) return run;
+    const [previous, next] = [runs[index - 1], runs[index + 1]];
+    if (!wordFonts.has(previous?.fontName) || !wordFonts.has(next?.fontName)) return run;
+    const gap = (run.left - previous.right) / run.size;
+    // The run keeps its width, so that the line is not split at the icon.
+    return gap > MIN_ICON_GAP && gap < MAX_ICON_GAP ? { ...run, text: ' ' } : run;
+  });
 }
 
 function decodeSymbolGlyphs(glyphs) {

@@ -97,6 +97,15 @@ test('reports the turn that makes a sideways page upright', async () => {
 test.each([
   ['seven-segment glyphs', [['\uf045\uf031\uf032', 'a']], 'E12'],
   ['glyph indexes', [['2SHQ\u0003WKH\u0003GRRU\u0011', 'a']], 'Open the door.'],
+  [
+    'an inline icon',
+    [
+      ['See', 'a'],
+      ['w', 'b'],
+      ['page 4', 'a'],
+    ],
+    'See page 4',
+  ],
   ['a split ligature', [['Rinse the fi lter', 'a']], 'Rinse the filter'],
   ['a word that ends like a ligature', [['Wi-Fi and wifi are off now', 'a']], 'Wi-Fi and wifi are off now'],
   [

@@ -124,7 +124,11 @@ function selectEntries(entries) {
 /** The browsable list leaves out mere display texts, and the inside of a long range. */
 function isListed({ source, codes, code, sourceBlocks: [block] }) {
   if (source === 'mention')
-    return hasErrorPrefix(code) && (block.isInFaultSection || FAULT_TOPIC_PATTERN.test(block.text));
+    return (
+      hasErrorPrefix(code) &&
+      block.type !== 'tableRow' &&
+      (block.isInFaultSection || FAULT_TOPIC_PATTERN.test(block.text))
+    );
   return codes.length <= MAX_LISTED_RANGE_SIZE || code === codes[0] || code === getLast(codes);
 }
 

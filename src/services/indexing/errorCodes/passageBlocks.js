@@ -4,11 +4,12 @@ import { HAZARD_PATTERN, LOWER_CASE_START_PATTERN, WARNING_LABEL_PATTERN } from 
 import { EXPLANATION_LABEL_PATTERN } from './codeContext.js';
 
 const MAX_MEANING_LENGTH = 140;
+const LONE_LABEL_PATTERN = /^(note|warning|caution|hinweis|achtung|remarque|attention) ?[:!]?\n/gim;
 const STEP_PATTERN = /^(\d{1,2}[.)])\s+(.+)$/;
 
 /** Converts the items of a table cell, which are separated by line breaks. */
 export function convertCell(cellText) {
-  const items = cellText.split('\n').filter(Boolean);
+  const items = cellText.replace(LONE_LABEL_PATTERN, '$1: ').split('\n').filter(Boolean);
   return items.map((text) => {
     const step = STEP_PATTERN.exec(text);
     if (step) return { type: 'step', marker: step[1], text: step[2] };
