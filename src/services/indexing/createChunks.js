@@ -12,6 +12,8 @@ const HAZARD_TITLE_PATTERN = /^(risk|danger) of |\bhazard\b|^risques? d|gefahr\b
 // Figure labels and page numbers have neither a word nor a number with a unit.
 const CONTENT_PATTERN =
   /[A-Za-z\u00c0-\u1fff]{3}|[\u3040-\ud7af]|\d\s?(°|%|[a-z]{2}|[glVW]\b)|\d{3}[ -]\d{3}/;
+// Enough for a table row, such as "pH | 7.2".
+const SHORT_WORD_PATTERN = /[A-Za-z]{2}/;
 
 export function isStep(block) {
   return block.type === 'listItem' && STEP_MARKER_PATTERN.test(block.marker ?? '');
@@ -48,7 +50,9 @@ function splitLongBlock(block) {
 /** Returns the page's blocks without figure labels. The title of a note or warning does not start a section. */
 function listContentBlocks(page) {
   return page.blocks
-    .filter((block) => CONTENT_PATTERN.test(block.text))
+    .filter(
+      (block) => CONTENT_PATTERN.test(block.text) || (isRow(block) && SHORT_WORD_PATTERN.test(block.text)),
+    )
     .map((block) => {
       if (block.type !== 'heading') return block;
       const isWarning = WARNING_LABEL_PATTERN.test(block.text) || HAZARD_TITLE_PATTERN.test(block.text);

@@ -73,3 +73,9 @@ test('figure labels are dropped and measurements are kept', () => {
   const [chunk] = chunkPages([paragraph('A'), paragraph('3-7'), paragraph('60 cm')]);
   expect(chunk.blocks.map((block) => block.text)).toEqual(['60 cm']);
 });
+
+test('a row with only a two-letter word is kept', () => {
+  expect(chunkPages([row('pH', '6.8-7.1'), row('4-1', '4-2')]).map((chunk) => chunk.blocks[0].text)).toEqual([
+    'pH 6.8-7.1',
+  ]);
+});

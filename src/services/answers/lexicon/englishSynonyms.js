@@ -5,7 +5,7 @@ export const ENGLISH_SYNONYMS = `
   activate, enable, engage > turn on, switch on, set
   deactivate, disable, disengage > turn off, switch off, cancel, release
   start, begin, launch > run, turn on, switch on, operate
-  stop, cancel, abort, terminate, interrupt > pause, end, reset, turn off, off
+  stop, cancel, abort, terminate, interrupt > pause, end, reset, turn off, off, disable, deactivate
   pause, suspend > interrupt, stop
   finish, end, complete, done, over
   restart, reboot > reset

@@ -139,7 +139,8 @@ export const GERMAN_SYNONYMS = `
   saugkraft, saugleistung
   heizung, heizkörper > heizen
   warmwasser, brauchwasser, heißwasser
-  winter, frost, einfrieren > frostschutz
+  winter, frost, einfrieren > frostschutz, einwinterung
+  einwintern, einwinterung, überwintern, überwinterung, winterfest > winter, frost
   sparen, sparsam, eco, öko > energie, verbrauch
   brand, feuer, brennen, flammen > rauch
   seriennummer, typenschild, modellnummer
