@@ -50,14 +50,22 @@ export async function selectListedErrorCodes(database, productId) {
   return rows.map(parseErrorCode);
 }
 
-/** Tells whether a ready manual in scope prints one of `words`: upper-case letters, digits, spaces or hyphens. */
-export async function hasPageWithWord(database, words, productIds) {
-  const conditions = words.map(() => "' ' || upper(manualPages.text) || ' ' GLOB ?").join(' OR ');
+/**
+ * Tells whether a page in scope prints one of `words` (upper-case letters, digits, spaces or hyphens) as a whole
+ * word, and contains one of `topics` anywhere.
+ */
+export async function hasPageWithWord(database, { words, topics, productIds }) {
+  const wordConditions = words.map(() => "' ' || upper(manualPages.text) || ' ' GLOB ?").join(' OR ');
+  const topicConditions = topics.map(() => 'manualPages.text LIKE ?').join(' OR ');
   const row = await selectFirstRow(
     database,
     `SELECT 1 FROM manuals CROSS JOIN manualPages ON manualPages.manualId = manuals.id
-     WHERE manuals.status = 'ready' AND ${IS_IN_SCOPE} AND (${conditions}) LIMIT 1`,
-    [...createScopeParameters(productIds), ...words.map((word) => `*[^A-Z0-9]${word}[^A-Z0-9]*`)],
+     WHERE manuals.status = 'ready' AND ${IS_IN_SCOPE} AND (${topicConditions}) AND (${wordConditions}) LIMIT 1`,
+    [
+      ...createScopeParameters(productIds),
+      ...topics.map((topic) => `%${topic}%`),
+      ...words.map((word) => `*[^A-Z0-9]${word}[^A-Z0-9]*`),
+    ],
   );
   return row !== null;
 }

@@ -10,6 +10,7 @@ const MAX_RETRIEVED_CHUNK_COUNT = 5;
 const MAX_SUGGESTION_COUNT = 3;
 const FALLBACK_LANGUAGE = 'en';
 const KIND_PRIORITIES = ['mixed', 'number', 'letters'];
+const FAULT_TOPICS = ['error', 'fault', 'fehler', 'erreur'];
 const ERROR_PREFIXES = ['E', 'ER', 'ERR'];
 const ERROR_NUMBER_PATTERN = /^(?:E|ERR?)(\d[\d-]*)$/;
 const UNSEPARATED_NUMBER_PATTERN = /^([A-Z]*\d{1,2})(\d\d)$/;
@@ -32,11 +33,7 @@ function listAliasKeys({ code, kind, certainty }) {
   ];
   const number = ERROR_NUMBER_PATTERN.exec(key)?.[1];
   if (!number) return aliasKeys;
-  return [
-    ...aliasKeys,
-    ...ERROR_PREFIXES.map((prefix) => prefix + number),
-    ...(key.startsWith('ER') ? [number] : []),
-  ];
+  return [...aliasKeys, ...ERROR_PREFIXES.map((prefix) => prefix + number), number];
 }
 
 function groupBy(rows, getKey) {
@@ -103,19 +100,27 @@ function listSuggestions(candidate, rows) {
   return groupBy(similarRows, (row) => row.codeKey).map(([row]) => row.code);
 }
 
-function isPrintedInManuals(context, code, productIds) {
+function listSpellings(code) {
   const parts = code.toUpperCase().replaceAll('-', '').split(LETTER_DIGIT_BOUNDARY_PATTERN);
-  const spellings = new Set(['', '-', ' '].map((separator) => parts.join(separator)));
-  return hasPageWithWord(context.database, [...spellings], productIds);
+  return [...new Set(['', '-', ' '].map((separator) => parts.join(separator)))];
 }
 
-/** A code that the manual prints without defining it, such as a programme name, is left to the ordinary search. */
+/**
+ * A code that the manual prints without defining it, such as a programme name, is left to the ordinary search.
+ * Where the question calls it a fault, it must be printed on a page about faults. Any number is printed somewhere.
+ */
 async function isUndefinedCode(context, candidates, productIds) {
-  if (candidates.some(({ certainty }) => certainty === 'certain')) return true;
-  const likelyCandidate = candidates.find(({ certainty }) => certainty === 'likely');
-  return (
-    likelyCandidate !== undefined && !(await isPrintedInManuals(context, likelyCandidate.code, productIds))
-  );
+  const candidate =
+    candidates.find(({ certainty }) => certainty === 'certain') ??
+    candidates.find(({ certainty }) => certainty === 'likely');
+  if (!candidate) return false;
+  if (candidate.kind === 'number') return true;
+  const topics = candidate.certainty === 'certain' ? FAULT_TOPICS : [''];
+  return !(await hasPageWithWord(context.database, {
+    words: listSpellings(candidate.code),
+    topics,
+    productIds,
+  }));
 }
 
 /** Beside a clear code, common words are only words: "le code erreur E9" does not ask for LE. */

@@ -106,7 +106,15 @@ test.each([
   ['Err 3', ['err3', 'Er 03', 'error 3', 'E3']],
   [
     '161',
-    ['161', 'error 161', 'Error no. 161', 'code #0161', 'what does 161 mean', 'it shows 161 when I brew'],
+    [
+      '161',
+      'error 161',
+      'Error no. 161',
+      'code #0161',
+      'E161',
+      'what does 161 mean',
+      'it shows 161 when I brew',
+    ],
   ],
   ['i20', ['I20', 'i 20', 'i20 beeping']],
   ['End', ['what does End mean', 'display shows end']],
@@ -176,6 +184,13 @@ test.each([
     passages: [],
     retrievedChunks: [],
   });
+});
+
+test('leaves to the search a fault that a page names but no rule could read', async () => {
+  const { askQuestion } = await openLibraryWithPages(
+    'Call the dealer about fault Q, quoting the serial number.',
+  );
+  expect(await askQuestion('fault Q')).toBeNull();
 });
 
 test('prefers an exact match to a look-alike', async () => {

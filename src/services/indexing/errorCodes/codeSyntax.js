@@ -24,7 +24,7 @@ const DECORATION_PATTERN = /["“”„«»‘’'`*[\]<>]|^[-–\s]+|[-–:.\s]
 const LABEL_PREFIX_PATTERN =
   /^(?:(?:error|fault|alarm|fehler|st[öo]rung|erreur|d[ée]faut)[ -]?(?:code|no\.?|nr\.?)?|code(?: d.erreur| erreur)?)\s*:?\s*(?=\S)/i;
 const LIST_SEPARATOR_PATTERN =
-  /\s*(?:[,;/&|\n()]|\b(?:or|and|oder|und|bzw\.?|ou|et)\s|(?<=[A-Z\d])(?:ou|or)(?=[A-Z ]))\s*/;
+  /\s*(?:[,;/&|\n()[\]{}【】〔〕「」『』〈〉《》、]|\b(?:or|and|oder|und|bzw\.?|ou|et)\s|(?<=[A-Z\d])(?:ou|or)(?=[A-Z ]))\s*/;
 const RANGE_PATTERN =
   /^([A-Za-z]{0,3}[-:. ]?)(\d{1,4})\s*(?:[-–~…]|\.{2,3}|to|bis|à)\s*([A-Za-z]{0,3}[-:. ]?)(\d{1,4})$/;
 const SPACED_CODE_PATTERN = /^\d{1,2} [CE]$/;
@@ -90,7 +90,7 @@ export function parseCodeLabel(text) {
   if (text.length > MAX_LABEL_LENGTH || (LONG_WORD_PATTERN.test(text) && !LABEL_PREFIX_PATTERN.test(text)))
     return [];
   const codes = [];
-  for (const item of text.replace(SECOND_PART_PATTERN, '-').split(LIST_SEPARATOR_PATTERN)) {
+  for (const item of text.normalize('NFKC').replace(SECOND_PART_PATTERN, '-').split(LIST_SEPARATOR_PATTERN)) {
     const itemCodes = parseListItem(item.replace(LABEL_PREFIX_PATTERN, ''));
     if (!itemCodes) return [];
     // "E21/22" prints the prefix once.
@@ -101,6 +101,11 @@ export function parseCodeLabel(text) {
 }
 
 const MAX_CODE_LINE_LENGTH = 24;
+
+export function isNumberLine(text) {
+  const codes = text.length > MAX_CODE_LINE_LENGTH ? [] : parseCodeLabel(text);
+  return codes.length > 0 && codes.every((code) => classifyCode(code) === 'number');
+}
 
 /** Tells whether a line holds only codes that no word or plain number could be mistaken for. */
 export function isCodeLine(text) {

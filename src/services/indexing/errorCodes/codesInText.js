@@ -33,7 +33,7 @@ const CONTROL_BEFORE_PATTERN =
 const CONTROL_AFTER_PATTERN =
   /^\s?["”“»)\]]?(?:(?:,| and| or|\/) ?[A-Z]\d)*[\s-]*(?:buttons?|keys?|tasten?|bulb|lamp|socket|fuse|terminal)\b/i;
 const COMMON_ABBREVIATION_PATTERN =
-  /^(?:ON|OFF|OK|NO|LED|LCD|PCB|NTC|TV|USB|PIN|QR|AM|PM|EU|UK|US|NB|PS|MIN|MAX|ECO|THE|AND|NOT|FOR|DO|IS|IN|TO|OR|OF|AN?|I)$/;
+  /^(?:ON|OFF|OK|NO|[IVX]{2,4}|LED|LCD|PCB|NTC|TV|USB|PIN|QR|AM|PM|EU|UK|US|NB|PS|MIN|MAX|ECO|THE|AND|NOT|FOR|DO|IS|IN|TO|OR|OF|AN?|I)$/;
 const COMMON_WORD_PATTERN = /^(?:It|Il|Es|One|All|Red|Bar|Dot|Key|Fan|Lid|Set)$/;
 
 export function removeNumbering(text) {

@@ -1,4 +1,5 @@
 import { getLast, uniteBoxes } from '../structure/geometry.js';
+import { REMEDY_HEADER_PATTERN } from '../structure/vocabulary.js';
 import { CODE_TOPIC_PATTERN, FAULT_TOPIC_PATTERN } from './codeContext.js';
 import {
   classifyCode,
@@ -105,6 +106,10 @@ function createCitations(sourceBlocks) {
   }));
 }
 
+function hasRemedyColumn({ sourceBlocks: [{ columnHeaders = [] }] }) {
+  return columnHeaders.some((header) => REMEDY_HEADER_PATTERN.test(header));
+}
+
 /** The first definition leads. Later ones add to it if they are rows of its table, or it lacks a remedy. */
 function selectEntries(entries) {
   const definitions = entries.filter((entry) => entry.source === 'definition');
@@ -116,7 +121,10 @@ function selectEntries(entries) {
   const [first, ...others] = specificDefinitions.length > 0 ? specificDefinitions : definitions;
   const hasRemedy = separateMeaning(first.blocks).blocks.length > 0;
   const additions = others.filter(
-    (entry) => !hasRemedy || entry.sourceBlocks[0].pageNumber === first.sourceBlocks[0].pageNumber,
+    (entry) =>
+      !hasRemedy ||
+      entry.sourceBlocks[0].pageNumber === first.sourceBlocks[0].pageNumber ||
+      (hasRemedyColumn(entry) && !hasRemedyColumn(first)),
   );
   return [first, ...additions].slice(0, MAX_MERGED_ENTRY_COUNT);
 }

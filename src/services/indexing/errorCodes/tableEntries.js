@@ -20,6 +20,8 @@ import { convertCell } from './passageBlocks.js';
 const MIN_DETAIL_NUMBER_LENGTH = 3;
 const MAX_SYMPTOM_CELL_LENGTH = 220;
 const MISREAD_CODE_PATTERN = /^([EF][-:.]?)([\dOoIlSZB]{1,3})$/;
+// Without its header, a yes, a no or a program identifier says nothing.
+const FLAG_CELL_PATTERN = /^(?:[Yy]es|YES|[Nn][Oo]|[Jj]a|[Nn]ein|[Oo]ui|[Nn]on|[A-Z]?[a-z]+[A-Z]+[a-z]\w*)$/;
 const INSTRUCTION_PATTERN = /^(?:\d\. )?(?:press|hold|drücken|appuye)/i;
 
 /** OCR reads "E5" as "ES". Among codes of one pattern the digits can be restored. */
@@ -105,7 +107,9 @@ function inheritRemedy(cells, previousCells, columns) {
 
 function convertCells(cells) {
   return cells
-    .filter((text) => WORD_PATTERN.test(text) && classifyCode(text) !== 'mixed')
+    .filter(
+      (text) => WORD_PATTERN.test(text) && classifyCode(text) !== 'mixed' && !FLAG_CELL_PATTERN.test(text),
+    )
     .flatMap(convertCell);
 }
 

@@ -1,5 +1,5 @@
 // A row is one array of lines for every column. A merged cell is repeated in each row that it spans.
-import { isCodeLine } from '../errorCodes/codeSyntax.js';
+import { isCodeLine, isNumberLine } from '../errorCodes/codeSyntax.js';
 import { getCenterY, getLast, measureBounds, splitIntoGroups } from './geometry.js';
 import { continuesSentence, groupIntoParagraphs, measureExtraGap } from './paragraphs.js';
 import { LOWER_CASE_START_PATTERN } from './vocabulary.js';
@@ -9,7 +9,6 @@ const MAX_WRAP_GAP = 0.15;
 const ALIGNMENT_TOLERANCE = 0.35;
 
 const MIN_SPLIT_COLUMN_COUNT = 3;
-const NUMBER_PATTERN = /^\d+$/;
 
 function isAligned(cellLines, keyLine) {
   const bounds = measureBounds(cellLines);
@@ -31,7 +30,7 @@ function selectOwnLines(lines, keyLines, keyIndex, style) {
 function splitSharedRow(row, keyIndex, style) {
   const keyLines = row[keyIndex];
   const hasCodes =
-    keyLines.length > 1 && keyLines.every(({ text }) => isCodeLine(text) || NUMBER_PATTERN.test(text));
+    keyLines.length > 1 && keyLines.every(({ text }) => isCodeLine(text) || isNumberLine(text));
   if (!hasCodes || row.length < MIN_SPLIT_COLUMN_COUNT) return [row];
   const descriptionIndex = keyIndex === row.length - 1 ? keyIndex - 1 : keyIndex + 1;
   const descriptions = groupIntoParagraphs(row[descriptionIndex], style, Infinity);

@@ -1,5 +1,5 @@
 // Decides which neighbouring columns form a table, and which are independent columns of text.
-import { isCodeLine, isLikelyNonCode } from '../errorCodes/codeSyntax.js';
+import { isCodeLine, isLikelyNonCode, isNumberLine } from '../errorCodes/codeSyntax.js';
 import {
   computeQuantile,
   computeShare,
@@ -14,7 +14,7 @@ import { CODE_HEADER_PATTERN, isColumnHeaderText, REMEDY_HEADER_PATTERN } from '
 const ALIGNMENT_TOLERANCE = 0.35;
 const MIN_LABEL_SHARE = 0.2;
 const MIN_CODE_SHARE = 0.5;
-const NUMBER_PATTERN = /^\d{1,5}$/;
+
 const MIN_PROSE_LINE_LENGTH = 28;
 const MIN_PROSE_WIDTH_RATIO = 0.7;
 
@@ -42,8 +42,7 @@ export function listCodeLines(lines) {
   const hasCodeHeader = lines.some(({ text }) => isColumnHeaderText(text) && CODE_HEADER_PATTERN.test(text));
   const bodyLines = lines.filter(({ text }) => !isColumnHeaderText(text));
   const codeLines = bodyLines.filter(
-    ({ text }) =>
-      (isCodeLine(text) && !isLikelyNonCode(text)) || (hasCodeHeader && NUMBER_PATTERN.test(text)),
+    ({ text }) => (isCodeLine(text) && !isLikelyNonCode(text)) || (hasCodeHeader && isNumberLine(text)),
   );
   return codeLines.length >= MIN_CODE_SHARE * bodyLines.length ? codeLines : [];
 }

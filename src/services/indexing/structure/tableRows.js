@@ -61,7 +61,9 @@ function createLevels(columns, size) {
 }
 
 function scoreKeyBreak(above, below, style) {
-  const extraGap = measureExtraGap(above, below, style);
+  // A display font in a key is often smaller than the body text, yet keeps its line spacing.
+  const pitch = (getCenterY(below) - getCenterY(above)) / Math.max(above.size, style.bodySize);
+  const extraGap = pitch - style.leading;
   if (extraGap > MIN_WIDE_KEY_GAP) return SCORES.wideKeyGap;
   if (extraGap > MAX_WRAP_GAP) return SCORES.keyGap;
   if (continuesSentence(above, below)) return SCORES.splitKeySentence;

@@ -123,6 +123,7 @@ describe('tables', () => {
     ['F4–F6', ['F4', 'F5', 'F6']],
     ['E21/22', ['E21', 'E22']],
     ['“E7”', ['E7']],
+    ['【13】【14】', ['13', '14']],
   ])('gives a shared row to each code of %j', async (label, expectedCodes) => {
     const rows = [
       ['Code', 'Meaning'],

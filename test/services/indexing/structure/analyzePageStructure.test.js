@@ -288,6 +288,22 @@ describe('tables', () => {
     ]);
   });
 
+  test('keeps a key in small type whole', () => {
+    const keys = placeLines(['Lid open. Shut', 'the lid and press', 'start.', '', 'No water.'], 50, 148, {
+      size: 6.5,
+    });
+    const remedies = placeLines(
+      ['Shut the lid.', 'Wait a moment.', 'Press Start.', '', 'Open the tap.'],
+      200,
+      147,
+    );
+    const layout = createLayout(placeTable([['Problem', 'Remedy']], { widths: [150, 150] }), keys, remedies);
+    expect(readCells(layout).map(([key]) => key)).toEqual([
+      'Lid open. Shut the lid and press start.',
+      'No water.',
+    ]);
+  });
+
   test('keeps a table apart from the column of text beside it', () => {
     const table = placeTable([HEADERS, ...ROWS], { x: 20, widths: [100, 100, 110] });
     expect(readCells(createLayout(table, placeParagraph(STORAGE_TEXT, 350, 130, 220)))).toEqual([
