@@ -4,6 +4,7 @@ import { scene } from '../scene.js';
 
 const TODAY = '2027-01-10';
 const DISMISS_TIMEOUT_MILLISECONDS = 1000;
+const RENDER_TIMEOUT_MILLISECONDS = 60_000;
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).first().click();
@@ -33,6 +34,7 @@ scene('reminders of the sample home', async ({ page, t, capture }) => {
   await pressButton(page, t('reminders:actions.snooze'));
   await capture('reminders-snoozed');
   await pressButton(page, t('actions.back'));
+  await page.getByText(t('reminders:alertsOff.title')).scrollIntoViewIfNeeded();
   await capture('reminders-list');
   await pressButton(page, t('reminders:menu.open', { title: 'Descale' }));
   await capture('reminders-menu');
@@ -61,6 +63,10 @@ scene('reminders of the sample home', async ({ page, t, capture }) => {
   await suggestionsRow.scrollIntoViewIfNeeded();
   await capture('reminders-product-section');
   await suggestionsRow.click();
+  const quotes = page.getByRole('button', { name: /^“/ });
+  await expect(quotes.filter({ hasNot: page.locator('img') })).toHaveCount(0, {
+    timeout: RENDER_TIMEOUT_MILLISECONDS,
+  });
   await capture('reminders-suggestions');
   await pressButton(page, t('reminders:suggestions.addLabel', { title: 'Clean the spray arms' }));
   const dismissButtons = page.getByRole('button', { name: t('reminders:suggestions.dismiss') });

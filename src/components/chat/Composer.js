@@ -6,6 +6,7 @@ import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
 import { IconButton } from '../common/IconButton.js';
 import { InputBox } from '../common/InputBox.js';
 import { StyledText } from '../common/StyledText.js';
+import { isolateText } from './isolateText.js';
 
 const COUNTER_START_LENGTH = 400;
 
@@ -38,7 +39,7 @@ export function Composer({ placeholder, isBusy, onSend }) {
       <View style={styles.row}>
         <InputBox
           label={t('composer.label')}
-          placeholder={placeholder}
+          placeholder={isolateText(placeholder)}
           value={draft}
           hasError={isTooLong}
           // Autocorrection rewrites error codes.

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CodeTile } from '../../components/chat/CodeTile.js';
+import { isolateText } from '../../components/chat/isolateText.js';
 import { Button } from '../../components/common/Button.js';
 import { RowCardSegment } from '../../components/common/Card.js';
 import { ListRow } from '../../components/common/ListRow.js';
@@ -32,7 +33,7 @@ function CodeRow({ entry, isFirst, isLast, hasProductHeading }) {
         <ListRow
           label={joinDetails(passage.code, meaning)}
           leading={<CodeTile code={passage.code} />}
-          title={meaning}
+          title={meaning && isolateText(meaning)}
           onPress={() => navigation.navigate('ErrorCodeDetail', entry)}
         />
       </RowCardSegment>
