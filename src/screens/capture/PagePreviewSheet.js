@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LibraryImage } from '../../components/cards/LibraryImage.js';
 import { Button } from '../../components/common/Button.js';
 import { ButtonRow } from '../../components/common/ButtonRow.js';
 import { playSelectionHaptic } from '../../components/common/feedback.js';
@@ -44,10 +44,9 @@ function PagePreview({ page, isFirst, isLast, onRetake, onDeleted }) {
 
   return (
     <>
-      <Image
-        source={{ uri: page.imageUri }}
+      <LibraryImage
+        path={page.imagePath}
         accessibilityLabel={t('preview.photo', { pageNumber: page.pageNumber })}
-        cachePolicy="memory"
         contentFit="contain"
         style={{ height: imageHeight }}
       />

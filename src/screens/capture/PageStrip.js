@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
+import { LibraryImage } from '../../components/cards/LibraryImage.js';
 import { playSelectionHaptic, showErrorToast } from '../../components/common/feedback.js';
 import { StyledText } from '../../components/common/StyledText.js';
 import { Touchable } from '../../components/common/Touchable.js';
@@ -38,13 +38,7 @@ function PageCell({ page, canDrag, onSelectPage }) {
       onLongPress={canDrag ? handleLongPress : undefined}
       style={styles.cell}
     >
-      <Image
-        source={{ uri: page.imageUri }}
-        accessibilityLabel=""
-        cachePolicy="memory"
-        enforceEarlyResizing
-        style={styles.thumbnail}
-      />
+      <LibraryImage path={page.imagePath} enforceEarlyResizing style={styles.thumbnail} />
       <View style={[styles.badge, { backgroundColor: palette.accentFill }]}>
         <StyledText variant="pill" color="onAccent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {page.pageNumber}
@@ -97,6 +91,11 @@ export function PageStrip({ pages: savedPages, pendingCount, onSelectPage }) {
   const [pages, dropPage] = useDroppedOrder(savedPages);
   const cellCount = pages.length + Math.min(pendingCount, 1);
   const canDrag = pages.length > 1;
+  // With a stable renderItem and strictMode, a new photo renders one cell and not all of them.
+  const renderPage = useCallback(
+    ({ item }) => <PageCell page={item} canDrag={canDrag} onSelectPage={onSelectPage} />,
+    [canDrag, onSelectPage],
+  );
 
   if (cellCount === 0) {
     return (
@@ -117,7 +116,8 @@ export function PageStrip({ pages: savedPages, pendingCount, onSelectPage }) {
           keyExtractor={(page) => page.id}
           // FlatList's windowing and scrollToEnd assume the app's direction, so neither is used.
           initialNumToRender={MAX_PHOTO_PAGE_COUNT}
-          renderItem={({ item }) => <PageCell page={item} canDrag={canDrag} onSelectPage={onSelectPage} />}
+          renderItem={renderPage}
+          strictMode
           ListFooterComponent={pendingCount > 0 ? <PendingCell pendingCount={pendingCount} /> : null}
           showsHorizontalScrollIndicator={false}
           onContentSizeChange={() => listRef.current?.getScrollResponder().scrollToEnd()}

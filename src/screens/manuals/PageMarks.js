@@ -6,7 +6,7 @@ const HIT_PADDING = { x: 1.5, y: 1 };
 const HIT_RADIUS = 3;
 const HIT_OPACITY = 0.75;
 // More vertical padding would put the stroke through the neighbouring lines of small print.
-const CITATION_PADDING = { x: 6, y: 2 };
+const CITATION_PADDING = { x: 6, y: 3 };
 const CITATION_RADIUS = 4;
 const CITATION_FILL_OPACITY = 0.1;
 const CITATION_STROKE_WIDTH = 1.5;

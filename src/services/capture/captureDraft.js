@@ -7,7 +7,7 @@ import {
   selectCapturePages,
 } from '../../database/capturePages.js';
 import { AppError } from '../errors.js';
-import { deleteLibraryFiles, getLibraryFileUri } from '../library/libraryFiles.js';
+import { deleteLibraryFiles } from '../library/libraryFiles.js';
 import { MAX_PHOTO_PAGE_COUNT } from '../manuals/limits.js';
 import { requireManual } from '../manuals/manualRows.js';
 import { savePhotoPages } from '../manuals/photoManual.js';
@@ -27,13 +27,11 @@ export function listCaptureDrafts({ database }, productId = null) {
 export async function getCaptureDraft(context, draft) {
   const savedPageCount = await countSavedPages(context.database, draft);
   const rows = await selectCapturePages(context.database, draft);
-  const pages = await Promise.all(
-    rows.map(async (row, index) => ({
-      id: row.id,
-      pageNumber: savedPageCount + index + 1,
-      imageUri: await getLibraryFileUri(context, row.imagePath),
-    })),
-  );
+  const pages = rows.map(({ id, imagePath }, index) => ({
+    id,
+    imagePath,
+    pageNumber: savedPageCount + index + 1,
+  }));
   return { pages, remainingPageCount: MAX_PHOTO_PAGE_COUNT - savedPageCount - pages.length };
 }
 

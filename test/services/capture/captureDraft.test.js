@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 import {
   addCapturePage,
   discardCaptureDraft,
@@ -36,7 +36,8 @@ async function addPages(texts) {
 
 async function readDraftImages() {
   const { pages } = await getCaptureDraft(context, draft);
-  return pages.map((page) => parseFakeImage(readFileSync(fileURLToPath(page.imageUri))));
+  const paths = pages.map((page) => join(context.rootDirectory, resolveLibraryPath(context, page.imagePath)));
+  return paths.map((path) => parseFakeImage(readFileSync(path)));
 }
 
 async function readDraftTexts() {
