@@ -15,7 +15,7 @@ import { RADII } from '../../styles/tokens.js';
 import { LabelForm } from './LabelForm.js';
 import { SinglePhotoCamera } from './SinglePhotoCamera.js';
 
-const PHOTO_HEIGHT = 190;
+const PHOTO_ASPECT_RATIO = 1.8;
 
 /** The middle of the photo, which the viewfinder's frame covered. */
 function LabelPhoto({ uri }) {
@@ -103,5 +103,5 @@ export function LabelScanScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { height: PHOTO_HEIGHT, borderRadius: RADII.card },
+  photo: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: RADII.card },
 });

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 import { LibraryImage } from '../../components/cards/LibraryImage.js';
 import { playSelectionHaptic, showErrorToast } from '../../components/common/feedback.js';
@@ -17,7 +17,7 @@ const THUMBNAIL_HEIGHT = 64;
 const CELL_WIDTH = THUMBNAIL_WIDTH + SPACING.gap;
 const STRIP_HEIGHT = THUMBNAIL_HEIGHT + 2 * SPACING.tiny;
 const MAX_FONT_SCALE = 1.3;
-const MAX_PAGE_COUNT_WITH_HINT = 4;
+const HINT_WIDTH = 84;
 // ReorderableList needs offsets that grow with the index, so the strip runs left to right in every language.
 const LEFT_TO_RIGHT_STYLE = { direction: 'ltr' };
 
@@ -90,6 +90,8 @@ export function PageStrip({ pages: savedPages, pendingCount, onSelectPage }) {
   const listRef = useRef(null);
   const [pages, dropPage] = useDroppedOrder(savedPages);
   const cellCount = pages.length + Math.min(pendingCount, 1);
+  const hasSpaceForHint =
+    cellCount * CELL_WIDTH + HINT_WIDTH <= useWindowDimensions().width - 2 * SPACING.gap;
   const canDrag = pages.length > 1;
   // With a stable renderItem and strictMode, a new photo renders one cell and not all of them.
   const renderPage = useCallback(
@@ -124,7 +126,7 @@ export function PageStrip({ pages: savedPages, pendingCount, onSelectPage }) {
           onReorder={dropPage}
         />
       </View>
-      {canDrag && cellCount <= MAX_PAGE_COUNT_WITH_HINT && (
+      {canDrag && hasSpaceForHint && (
         <StyledText
           variant="caption"
           color="textSecondary"
@@ -166,5 +168,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: RADII.pill,
   },
-  hint: { maxWidth: 76, marginHorizontal: SPACING.tiny },
+  hint: { width: HINT_WIDTH, paddingHorizontal: SPACING.tiny },
 });
