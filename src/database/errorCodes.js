@@ -42,6 +42,16 @@ export async function selectErrorCodesByHomoglyphKeys(database, homoglyphKeys, p
   return rows.map(parseErrorCode);
 }
 
+/** Returns the defined two-part codes that start with `firstPartKey`: "E12" gives E12-40. */
+export async function selectErrorCodesByFirstPart(database, firstPartKey, productIds) {
+  const rows = await database.selectRows(
+    `${SELECT_READY_CODES}
+     WHERE codeKey GLOB ? AND errorCodes.source = 'definition' AND ${IS_IN_SCOPE} ${ORDER_BY_MANUAL}`,
+    [`${firstPartKey}-*`, ...createScopeParameters(productIds)],
+  );
+  return rows.map(parseErrorCode);
+}
+
 export async function selectListedErrorCodes(database, productId) {
   const rows = await database.selectRows(
     `${SELECT_READY_CODES} WHERE manuals.productId = ? AND isListed = 1 ${ORDER_BY_MANUAL}`,

@@ -27,6 +27,9 @@ const SPLIT_LIGATURE_PATTERN =
   /((?<!ei|ie|ro)fl|(?<![wWhH]i-?|[dD]é|Pro)fi|(?<=\b(?:[Dd]i|[EeAa]|[Ss]u)|hau|[Ss]ou)ff) (?=[a-zà-ÿ])/g;
 
 const ICON_LETTER_PATTERN = /^ ?[a-z] ?$/;
+const TICK_GLYPH = 'a';
+const TEXT_RUN_PATTERN = /\S\S|b/;
+const SENTENCE_START_PATTERN = /^[A-ZÀ-Þ]\S* \S/;
 // Gaps are in font sizes.
 const MIN_ICON_GAP = 0.1;
 const MAX_ICON_GAP = 0.9;
@@ -81,6 +84,18 @@ export function removeInlineIcons(runs) {
     const gap = (run.left - previous.right) / run.size;
     // The run keeps its width, so that the line is not split at the icon.
     return gap > MIN_ICON_GAP && gap < MAX_ICON_GAP ? { ...run, text: ' ' } : run;
+  });
+}
+
+/** Some icon fonts map their tick to "a". Unlike a list letter, it is in a font that sets no word and no "b". */
+export function replaceTickGlyphs(runs) {
+  const textFonts = new Set(runs.filter((run) => TEXT_RUN_PATTERN.test(run.text)).map((run) => run.fontName));
+  return runs.map((run, index) => {
+    const isTick =
+      run.text.trim() === TICK_GLYPH &&
+      !textFonts.has(run.fontName) &&
+      SENTENCE_START_PATTERN.test(runs[index + 1]?.text);
+    return isTick ? { ...run, text: '•' } : run;
   });
 }
 

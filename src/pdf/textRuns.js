@@ -1,4 +1,4 @@
-import { decodeGlyphIndexFonts, removeInlineIcons } from './decodeGlyphs.js';
+import { decodeGlyphIndexFonts, removeInlineIcons, replaceTickGlyphs } from './decodeGlyphs.js';
 
 const MAX_SKEW_DEGREES = 8;
 const MAX_OVERPRINT_SHIFT = 0.12;
@@ -59,5 +59,5 @@ export function createTextRuns(items, viewport) {
     runsByBaseline.get(baseline).push(run);
     runs.push(run);
   }
-  return removeInlineIcons(decodeGlyphIndexFonts(runs));
+  return replaceTickGlyphs(removeInlineIcons(decodeGlyphIndexFonts(runs)));
 }

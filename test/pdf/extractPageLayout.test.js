@@ -106,6 +106,14 @@ test.each([
     ],
     'See page 4',
   ],
+  [
+    'a tick glyph',
+    [
+      ['a', 'a'],
+      ['The lid opens.', 'b'],
+    ],
+    '• The lid opens.',
+  ],
   ['a split ligature', [['Rinse the fi lter', 'a']], 'Rinse the filter'],
   ['a word that ends like a ligature', [['Wi-Fi and wifi are off now', 'a']], 'Wi-Fi and wifi are off now'],
   [

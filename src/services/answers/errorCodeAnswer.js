@@ -1,5 +1,6 @@
 import {
   hasPageWithWord,
+  selectErrorCodesByFirstPart,
   selectErrorCodesByHomoglyphKeys,
   selectListedErrorCodes,
 } from '../../database/errorCodes.js';
@@ -89,7 +90,11 @@ function findMatchingRows(candidate, rows) {
     .flat();
 }
 
-function listSuggestions(candidate, rows) {
+function listDistinctCodes(rows) {
+  return groupBy(rows, (row) => row.codeKey).map(([row]) => row.code);
+}
+
+function listLookAlikes(candidate, rows) {
   if (!candidate.isAsked || candidate.isCommonWord) return [];
   const homoglyphKey = computeHomoglyphKey(candidate.code);
   const aliasKeys = listAliasKeys(candidate);
@@ -97,7 +102,14 @@ function listSuggestions(candidate, rows) {
     (row) =>
       row.source === 'definition' && (row.homoglyphKey === homoglyphKey || aliasKeys.includes(row.codeKey)),
   );
-  return groupBy(similarRows, (row) => row.codeKey).map(([row]) => row.code);
+  return listDistinctCodes(similarRows);
+}
+
+/** Returns the two-part codes of which the question names only the first part. */
+async function listCompletions(context, { code, kind, certainty }, productIds) {
+  if (kind !== 'mixed' || certainty === 'possible') return [];
+  const rows = await selectErrorCodesByFirstPart(context.database, normalizeCode(code), productIds);
+  return listDistinctCodes(rows);
 }
 
 function listSpellings(code) {
@@ -165,7 +177,10 @@ export async function answerErrorCodeQuestion(context, { text, productIds }) {
     });
   }
 
-  const suggestedCodes = [...new Set(candidates.flatMap((candidate) => listSuggestions(candidate, rows)))];
+  const lookAlikes = candidates.flatMap((candidate) => listLookAlikes(candidate, rows));
+  const suggestedCodes = [
+    ...new Set([...(await listCompletions(context, candidates[0], productIds)), ...lookAlikes]),
+  ];
   if (suggestedCodes.length > 0) {
     return createAnswer('codeSuggestion', { suggestedCodes: suggestedCodes.slice(0, MAX_SUGGESTION_COUNT) });
   }

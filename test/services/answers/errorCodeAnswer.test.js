@@ -87,7 +87,7 @@ test.each([
   ['E51', ['E51', 'e 51', 'e-051']],
   ['4C', ['4c', 'error 4-C', 'shows 4 C', 'it says 4C and will not fill']],
   ['4C2', ['4C2', 'code 4c-2']],
-  ['E:61-03', ['E:61-03', 'e61-03', 'E61 03', 'e:61-3', 'E6103']],
+  ['E:61-03', ['E:61-03', 'e61-03', 'E61 03', 'e:61-3', 'E6103', 'E:61 / -03', 'shows E61 -03', 'E61/03']],
   ['F8 E1', ['F8 E1', 'f8e1', 'F08 E01', 'F8-E1', 'E1 F8']],
   ['F.28', ['f28', 'F.28', 'F 28 an der Therme', 'Störung F.28', 'fault 28']],
   [
@@ -184,6 +184,19 @@ test.each([
     passages: [],
     retrievedChunks: [],
   });
+});
+
+test.each(['E12 40', 'error E:12/-40', 'e12 -40'])(
+  'tells %j from other codes with that first part',
+  async (question) => {
+    const { askQuestion } = await openLibraryWithPages(createCodePage(['E:12 / -30', 'E:12 / -40']));
+    expect((await askQuestion(question)).passages.map(({ code }) => code)).toEqual(['E:12-40']);
+  },
+);
+
+test('suggests the two-part codes that start with the asked code', async () => {
+  const { askQuestion } = await openLibraryWithPages(createCodePage(['E:12-30', 'E:12-40', 'E:120-10']));
+  expect((await askQuestion('E12')).suggestedCodes).toEqual(['E:12-30', 'E:12-40']);
 });
 
 test('leaves to the search a fault that a page names but no rule could read', async () => {

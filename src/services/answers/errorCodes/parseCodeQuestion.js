@@ -3,6 +3,7 @@ import {
   classifyCode,
   hasErrorPrefix,
   isLikelyNonCode,
+  joinCodeParts,
   normalizeCode,
 } from '../../indexing/errorCodes/codeSyntax.js';
 import { OTHER_CODE_PATTERN, PART_PATTERN, QUESTION_WORDS, UNIT_PATTERN } from './questionWords.js';
@@ -11,6 +12,10 @@ const MAX_CODE_TOKEN_COUNT = 4;
 const MAX_BARE_TOKEN_COUNT = 2;
 const MAX_LETTER_CODE_LENGTH = 8;
 const MAX_UNKNOWN_LETTER_CODE_LENGTH = 3;
+const TYPICAL_LETTER_CODE_LENGTH = 2;
+const MAX_SPACED_PREFIX_LENGTH = 2;
+const MIN_LANGUAGE_CUE_LENGTH = 3;
+const WHITESPACE_PATTERN = /\s+/g;
 const TOKEN_PATTERN = /[A-Za-z0-9À-ÿ]+|[°%]|[\u0370-\u1fff]+|[\u3040-\ud7af]+/g;
 const GLUED_CUE_PATTERN = /\b(error|code|fault|fehler|erreur)(?=[a-z]?\d)/gi;
 const CODE_SEPARATOR_PATTERN = /^(?: ?[-–:._] ?| |\/)$/;
@@ -21,16 +26,16 @@ const NUMBER_PATTERN = /^\d+$/;
 const DIGIT_PATTERN = /\d/;
 const CODE_SUFFIX_PATTERN = /^[A-Za-z]\d{0,2}$/;
 const SECOND_CODE_PATTERN = /^[A-Za-z]\d{1,2}$/;
-const PADDED_NUMBER_PATTERN = /^0\d$/;
+const SECOND_PART_PATTERN = /^\d[\dA-Fa-f]$/;
 // A capital where no word has one. "A" and "I" are words.
 const CODE_CASE_PATTERN = /.[A-Z]|^[B-HJ-Z]$/;
 const ERROR_PREFIX_PATTERN = /^(?:e|f|err?)$/i;
 
 function tokenize(question) {
-  const text = normalizeDigits(question.normalize('NFKC')).replace(GLUED_CUE_PATTERN, '$1 ');
+  const text = joinCodeParts(normalizeDigits(question.normalize('NFKC'))).replace(GLUED_CUE_PATTERN, '$1 ');
   let previousEnd = 0;
   return [...text.matchAll(TOKEN_PATTERN)].map(({ 0: token, index }) => {
-    const separator = text.slice(previousEnd, index).replace(/\s+/g, ' ');
+    const separator = text.slice(previousEnd, index).replace(WHITESPACE_PATTERN, ' ');
     previousEnd = index + token.length;
     const word = foldText(token);
     return { text: token, word, separator, ...QUESTION_WORDS.get(word) };
@@ -47,7 +52,7 @@ function canJoinAcrossSpace(previous, token, isAfterCue) {
     return NUMBER_PATTERN.test(token.text) || (previous.text.length > 1 && !token.role);
   if (LETTERS_PATTERN.test(previous.text)) {
     const isPrefix =
-      previous.text.length <= 2 &&
+      previous.text.length <= MAX_SPACED_PREFIX_LENGTH &&
       (!previous.role || previous.word === 'i' || (isAfterCue && previous.text.length === 1));
     return isPrefix && NUMBER_PATTERN.test(token.text);
   }
@@ -55,7 +60,7 @@ function canJoinAcrossSpace(previous, token, isAfterCue) {
     return CODE_SUFFIX_PATTERN.test(token.text) && (!token.role || token.word === 'c');
   return SECOND_CODE_PATTERN.test(token.text)
     ? token.word[0] !== previous.word[0]
-    : PADDED_NUMBER_PATTERN.test(token.text);
+    : SECOND_PART_PATTERN.test(token.text);
 }
 
 /** Returns the index after the longest code that can start at `start`. */
@@ -145,14 +150,21 @@ function rateLetters(codeTokens, context, isMixedCaseQuestion) {
   if (role === 'filler' && codeTokens.length === 1 && !isTypedAsCode) {
     // "de" and "le" are both words and codes.
     const standsAsCode =
-      context.isBare || (context.isAlone && text.length === 2) || (context.followsCue && context.isLast);
+      context.isBare ||
+      (context.isAlone && text.length === TYPICAL_LETTER_CODE_LENGTH) ||
+      (context.followsCue && context.isLast);
     return standsAsCode ? 'possible' : null;
   }
-  if (isShort && context.touchesFaultCue && (isTypedAsCode || (context.isAlone && text.length <= 2)))
+  if (
+    isShort &&
+    context.touchesFaultCue &&
+    (isTypedAsCode || (context.isAlone && text.length <= TYPICAL_LETTER_CODE_LENGTH))
+  )
     return 'certain';
   if (isShort && isTypedAsCode && context.isAlone) return 'likely';
   const isAsked = context.isAlone || context.touchesFaultCue || (isShort && context.followsCue);
-  return isAsked || (isTypedAsCode && (context.hasCue || (context.isLast && text.length === 2)))
+  return isAsked ||
+    (isTypedAsCode && (context.hasCue || (context.isLast && text.length === TYPICAL_LETTER_CODE_LENGTH)))
     ? 'possible'
     : null;
 }
@@ -175,11 +187,11 @@ function createCandidate(tokens, start, end, isMixedCaseQuestion) {
 
 function detectCueLanguage(tokens) {
   const languages = tokens
-    .filter((token) => token.word.length > 2 && token.word !== 'code')
+    .filter((token) => token.word.length >= MIN_LANGUAGE_CUE_LENGTH && token.word !== 'code')
     .map((token) => token.language)
     .filter(Boolean);
-  const countOf = (language) => languages.filter((other) => other === language).length;
-  return [...languages].sort((first, second) => countOf(second) - countOf(first))[0] ?? null;
+  const countCues = (language) => languages.filter((other) => other === language).length;
+  return [...languages].sort((first, second) => countCues(second) - countCues(first))[0] ?? null;
 }
 
 /** Returns the ways to read the tokens from `start` as a code, the longest first, and the index after them. */

@@ -34,15 +34,15 @@ export function describeColumn(rows, columnIndex) {
     .map((row) => row.cells[columnIndex])
     .filter(Boolean)
     .map(parseCodeCell);
-  const isShareOf = (predicate) => computeShare(labels, (codes) => codes.some(predicate)) >= MIN_CODE_SHARE;
+  const isMostly = (predicate) => computeShare(labels, (codes) => codes.some(predicate)) >= MIN_CODE_SHARE;
   const isExplanation = CAUSE_HEADER_PATTERN.test(header) || REMEDY_HEADER_PATTERN.test(header);
   return {
     columnIndex,
     header,
     hasCodeHeader: CODE_HEADER_PATTERN.test(header) && !isExplanation,
-    hasCodes: isShareOf(isDistinctCode),
-    hasNumbers: isShareOf((code) => classifyCode(code) === 'number'),
-    hasErrorPrefixes: isShareOf(hasErrorPrefix),
+    hasCodes: isMostly(isDistinctCode),
+    hasNumbers: isMostly((code) => classifyCode(code) === 'number'),
+    hasErrorPrefixes: isMostly(hasErrorPrefix),
   };
 }
 
@@ -83,7 +83,7 @@ export function findCodeColumn(rows, columns) {
     return codeColumns.find((column) =>
       column.hasCodeHeader
         ? hasSymptoms || holdsErrorCode(column)
-        : hasSymptoms && (column.hasErrorPrefixes || rows.length > 2),
+        : hasSymptoms && (column.hasErrorPrefixes || rows.length >= MIN_HEADERLESS_ROW_COUNT),
     );
   }
   return (

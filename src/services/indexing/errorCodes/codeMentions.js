@@ -1,7 +1,7 @@
 import { splitSentences } from '../splitSentences.js';
 import { DISPLAY_CUE_PATTERN } from './codeContext.js';
 import { findCodesInText } from './codesInText.js';
-import { hasErrorPrefix, sharesCode } from './codeSyntax.js';
+import { hasErrorPrefix, joinCodeParts, sharesCode } from './codeSyntax.js';
 
 const MAX_CUE_DISTANCE = 55;
 const MAX_MENTION_SENTENCE_COUNT = 4;
@@ -10,7 +10,7 @@ const CLAUSE_START_PATTERN = /(?<=[a-zà-ÿ]{3}[,;] )(?=(?:and |und |et )?["“�
 const PROSE_PATTERN = /[a-zà-ÿ]{3}|[\u0370-\u1fff\u3040-\ud7af]/;
 
 function isNearDisplayCue(code, sentence) {
-  const index = sentence.indexOf(code);
+  const index = joinCodeParts(sentence).indexOf(code);
   return DISPLAY_CUE_PATTERN.test(
     sentence.slice(Math.max(0, index - MAX_CUE_DISTANCE), index + MAX_CUE_DISTANCE),
   );

@@ -4,6 +4,7 @@ import {
   classifyCode,
   hasErrorPrefix,
   isLikelyNonCode,
+  joinCodeParts,
   MIXED_CODE_SOURCE,
   parseCodeLabel,
 } from './codeSyntax.js';
@@ -137,7 +138,7 @@ function findAnnouncedCodes(text) {
 
 /** Returns the codes that a text names. Letters or digits alone count only in quotes or after a word like "error". */
 export function findCodesInText(text) {
-  const mixedCodes = findMixedCodes(text);
+  const mixedCodes = findMixedCodes(joinCodeParts(text));
   const otherCodes = [...findQuotedCodes(text), ...findAnnouncedCodes(text)].filter(
     (code) => !mixedCodes.some((mixedCode) => mixedCode.startsWith(code)),
   );

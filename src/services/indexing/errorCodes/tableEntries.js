@@ -22,6 +22,8 @@ const MAX_SYMPTOM_CELL_LENGTH = 220;
 const MISREAD_CODE_PATTERN = /^([EF][-:.]?)([\dOoIlSZB]{1,3})$/;
 // Without its header, a yes, a no or a program identifier says nothing.
 const FLAG_CELL_PATTERN = /^(?:[Yy]es|YES|[Nn][Oo]|[Jj]a|[Nn]ein|[Oo]ui|[Nn]on|[A-Z]?[a-z]+[A-Z]+[a-z]\w*)$/;
+// One letter and what it does: "H flashes", "U is lit". "A" and "I" are words.
+const LETTER_SYMPTOM_PATTERN = /^["“„«]?([B-HJ-Z])["”“»]?(?: [a-zà-ÿ]+){1,3}\.?$/;
 const INSTRUCTION_PATTERN = /^(?:\d\. )?(?:press|hold|drücken|appuye)/i;
 
 /** OCR reads "E5" as "ES". Among codes of one pattern the digits can be restored. */
@@ -48,6 +50,8 @@ function readCodeCell(row, column) {
 function readSymptomCell(row, columnIndex, isAboutFaults) {
   const text = row.cells[columnIndex];
   if (text.length > MAX_SYMPTOM_CELL_LENGTH) return null;
+  const letter = isAboutFaults && LETTER_SYMPTOM_PATTERN.exec(text)?.[1];
+  if (letter) return { codes: [letter], columnIndex, explanation: text };
   const lead = splitLeadingCodes(text);
   const namedCodes = findCodesInText(text);
   if (lead && (isAboutFaults || (lead.codes.every(hasErrorPrefix) && FAULT_SYMPTOM_PATTERN.test(row.text)))) {

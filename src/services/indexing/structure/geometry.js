@@ -1,5 +1,5 @@
 // A Line is { text, marker, left, right, top, bottom, size, font, order, box }. Its edges are upright and in
-// the page's own unit; `order` is its index in the layout, and `box` its place on the displayed page.
+// the page's own unit; `order` is its index in the layout, and `box` its position on the displayed page.
 
 const BOX_PRECISION = 1e4;
 const MAX_LEVEL_SHIFT = 0.45;

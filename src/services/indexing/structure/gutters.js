@@ -4,6 +4,10 @@ import { getCenterY, getLast, isOnSameLevel, measureBounds } from './geometry.js
 // Distances are in font sizes.
 const MIN_GUTTER_WIDTH = 0.25;
 const MAX_VERTICAL_OFFSET = 1;
+const MIN_VERTICAL_OVERLAP = 0.25;
+
+const MAX_CROSSING_SHARE = 0.25;
+const MIN_INNER_COLUMN_LINE_COUNT = 2;
 
 function listCandidateEdges(lines, size) {
   const minRight = lines.reduce((minimum, line) => Math.min(minimum, line.right), Infinity);
@@ -24,7 +28,9 @@ function hasTextOnBothSides(lines, edge, size) {
 function hasSideBySideLines(lines) {
   return lines.some(
     (line, index) =>
-      index > 0 && (line.top < lines[index - 1].bottom - line.size / 4 || line.left > lines[index - 1].right),
+      index > 0 &&
+      (line.top < lines[index - 1].bottom - MIN_VERTICAL_OVERLAP * line.size ||
+        line.left > lines[index - 1].right),
   );
 }
 
@@ -74,9 +80,6 @@ export function splitAtGutters(lines, size) {
     lines.filter((line) => line.left >= edge && !(line.left >= edges[index + 1])),
   );
 }
-
-const MAX_CROSSING_SHARE = 0.25;
-const MIN_INNER_COLUMN_LINE_COUNT = 2;
 
 /** Splits a table column again where a gutter is crossed by only a few lines, such as merged cells. */
 export function splitAtCrossedGutters(lines, size) {

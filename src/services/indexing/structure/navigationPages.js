@@ -11,6 +11,7 @@ const MIN_UNTITLED_ENTRY_COUNT = 10;
 const MIN_ASCENDING_SHARE = 0.85;
 const MIN_INDEX_ENTRY_COUNT = 30;
 const MIN_ALPHABETICAL_SHARE = 0.8;
+const MAX_PAGE_REFERENCE_LENGTH = 4;
 
 function isMostlyAscending(values, minShare) {
   return computeShare(values.slice(1), (value, index) => value >= values[index]) >= minShare;
@@ -20,7 +21,7 @@ function isMostlyAscending(values, minShare) {
 function listEntries(lines) {
   return groupIntoLevels(lines).flatMap((level) =>
     level.flatMap((line, index) => {
-      const match = PAGE_REFERENCE_PATTERN.exec(line.text.slice(-4));
+      const match = PAGE_REFERENCE_PATTERN.exec(line.text.slice(-MAX_PAGE_REFERENCE_LENGTH));
       const titleLine = WORD_PATTERN.test(line.text) ? line : level[index - 1];
       if (!match || !titleLine || !WORD_PATTERN.test(titleLine.text)) return [];
       return [{ order: titleLine.order, text: titleLine.text.toLowerCase(), pageNumber: Number(match[1]) }];

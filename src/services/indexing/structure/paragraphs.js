@@ -30,6 +30,8 @@ const CONJUNCTION_PATTERN = /^(?:und|oder|bzw|and|or)$/;
 const UNSPACED_SCRIPT_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/;
 const SOFT_HYPHEN_PATTERN = /\u00ad/g;
 
+const COMPOUND_PATTERN = /^[^a-zà-ÿ]*(?:[a-z][’'])?([a-zà-ÿ]+-[a-zà-ÿ]+)/;
+
 /** Returns the space between two lines beyond the page's usual leading, in font sizes. */
 export function measureExtraGap(above, below, style) {
   const size = (above.size + below.size) / 2;
@@ -90,7 +92,7 @@ function startsParagraph(line, paragraph, rightMargin, style) {
 }
 
 /** Returns one line for each level of a single column. */
-export function joinLevels(lines) {
+function joinLevels(lines) {
   return groupIntoLevels(lines).map((level) => level.reduce(joinLines));
 }
 
@@ -129,8 +131,6 @@ export function joinParagraphText(lines, compounds) {
     .reduce((text, nextText) => appendWrappedText(text, nextText, compounds))
     .replace(SOFT_HYPHEN_PATTERN, '');
 }
-
-const COMPOUND_PATTERN = /^[^a-zà-ÿ]*(?:[a-z][’'])?([a-zà-ÿ]+-[a-zà-ÿ]+)/;
 
 /** Returns the hyphenated words that occur within a line, in lower case. */
 export function collectCompounds(lines) {

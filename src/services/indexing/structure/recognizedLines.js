@@ -5,6 +5,7 @@ const MAX_SKEW_SLOPE = 0.09;
 const SKEW_SLOPE_STEP = 0.003;
 const MIN_SKEW_LINE_COUNT = 5;
 const EDGE_TOLERANCE = 0.3;
+const SMALL_SIZE_QUANTILE = 0.25;
 
 // A box's height depends on the letters in it, so a size counts as different only if its width agrees.
 const MIN_LARGER_RATIO = 1.15;
@@ -41,7 +42,7 @@ function estimateSkewSlope(lines) {
     EDGE_TOLERANCE *
     computeQuantile(
       lines.map((line) => line.size),
-      0.25,
+      SMALL_SIZE_QUANTILE,
     );
   let best = { slope: 0, score: scoreEdgeAlignment(lines, 0, tolerance) };
   for (let slope = -MAX_SKEW_SLOPE; slope <= MAX_SKEW_SLOPE; slope += SKEW_SLOPE_STEP) {

@@ -1,4 +1,5 @@
 // Divides a page into regions in reading order: { lines } for one column of text, or { rows } for a table.
+import { isCodeLine } from '../errorCodes/codeSyntax.js';
 import {
   compareByCenterY,
   getCenterY,
@@ -8,18 +9,19 @@ import {
   measureBounds,
 } from './geometry.js';
 import { findGutterRun, splitAtCrossedGutters, splitAtGutters } from './gutters.js';
-import { groupColumns } from './tableColumns.js';
+import { areTwinTextColumns, groupColumns } from './tableColumns.js';
 import { splitIntoRows } from './tableRows.js';
-import { isCodeLine } from '../errorCodes/codeSyntax.js';
+
 import { LOWER_CASE_START_PATTERN, SECTION_NUMBER_PATTERN, WORD_PATTERN } from './vocabulary.js';
 
 const MIN_TITLE_SIZE_RATIO = 1.18;
+const MIN_TITLE_LENGTH = 6;
+const MIN_SECTION_COLUMN_LINE_COUNT = 2;
 const MAX_JUSTIFIED_LEVEL_COUNT = 6;
 // Distances are in font sizes.
 const MAX_WRAP_DISTANCE = 1.3;
 const MAX_BESIDE_DISTANCE = 0.6;
-
-const MIN_TITLE_LENGTH = 6;
+const MIN_SECTION_GAP = 1;
 
 /** A header that is centred above its column can leave a gutter of its own; this joins the two again. */
 function mergeHeaderColumns(columns) {
@@ -89,12 +91,48 @@ function isMidSentenceGap([firstColumn, ...otherColumns]) {
   );
 }
 
+function isSectionHeading(line, style) {
+  const isEmphasized = line.text.length >= MIN_TITLE_LENGTH && !style.bodyFonts.includes(line.font);
+  return isEmphasized || isTitleLine(line, style);
+}
+
+/**
+ * Sections with the same columns can follow each other down a page, each below a heading in its first column.
+ * Such a heading has a gap across the page above it, and is drawn after all the columns above.
+ * Returns its index, or -1.
+ */
+function findStackedSectionStart(lines, secondColumnLeft, style) {
+  if (style.isRecognized) return -1;
+  const isInLaterColumn = (line) => line.left >= secondColumnLeft;
+  const hasLaterColumn = (part) => part.filter(isInLaterColumn).length >= MIN_SECTION_COLUMN_LINE_COUNT;
+  return lines.findIndex((heading, index) => {
+    if (isInLaterColumn(heading) || !isSectionHeading(heading, style)) return false;
+    const [linesAbove, sectionLines] = [lines.slice(0, index), lines.slice(index)];
+    const isLastLine = sectionLines.length === 1;
+    return (
+      hasLaterColumn(linesAbove) &&
+      heading.top - getLast(linesAbove).bottom >= MIN_SECTION_GAP * style.bodySize &&
+      (isLastLine || (hasLaterColumn(sectionLines) && !isOnSameLevel(heading, sectionLines[1]))) &&
+      Math.max(...linesAbove.map(({ order }) => order)) < Math.min(...sectionLines.map(({ order }) => order))
+    );
+  });
+}
+
 function splitColumns(lines, style) {
   const columns = mergeHeaderColumns(splitAtGutters(lines, style.bodySize));
   if (columns.length === 1 || (isMidSentenceGap(columns) && isReadAcross(lines))) return [{ lines }];
   const groups = groupColumns(columns, style);
-  if (groups.length === 1) return splitTable(groups[0], style);
+  const isTable = groups.length === 1;
+  if (isTable && !areTwinTextColumns(columns, style)) return splitTable(groups[0], style);
   if (groups.length === columns.length && isReadAcross(lines)) return [{ lines }];
+  // The paragraphs of stacked sections line up as the rows of a table do.
+  const secondColumn = isTable ? columns[1] : groups[1][0];
+  const sectionStart = findStackedSectionStart(lines, measureBounds(secondColumn).left, style);
+  if (sectionStart !== -1) {
+    const sections = [lines.slice(0, sectionStart), lines.slice(sectionStart)];
+    return sections.flatMap((sectionLines) => splitIntoRegions(sectionLines, style));
+  }
+  if (isTable) return splitTable(groups[0], style);
   return groups.flatMap((group) => splitIntoRegions(group.flat().sort(compareByCenterY), style));
 }
 

@@ -53,7 +53,7 @@ function countPagesByKey(pageLines) {
   return pageCounts;
 }
 
-/** Table headers, codes and warning labels may well stand at the same place on several pages. */
+/** Table headers, codes and warning labels may well stand at the same position on several pages. */
 function canBeRunningText(line, lines) {
   if (isLabelLine(line) || LONE_BULLET_PATTERN.test(line.text) || LONE_STEP_NUMBER_PATTERN.test(line.text))
     return false;

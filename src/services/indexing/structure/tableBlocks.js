@@ -5,6 +5,7 @@ import { isColumnHeaderText } from './vocabulary.js';
 
 const CELL_PADDING = 1.5;
 const MAX_HEADER_CELL_LENGTH = 45;
+const MIN_HEADER_WORD_COUNT = 2;
 const MIN_HEADER_WORD_SHARE = 0.5;
 const MIN_HEADED_ROW_COUNT = 3;
 const MIN_NUMERIC_SHARE = 0.6;
@@ -26,7 +27,7 @@ function hasHeaderWords({ cells }) {
   const texts = cells.filter(Boolean).map((text) => text.replaceAll('\n', ' '));
   const headerCount = texts.filter(isColumnHeaderText).length;
   return (
-    headerCount >= Math.max(2, MIN_HEADER_WORD_SHARE * texts.length) &&
+    headerCount >= Math.max(MIN_HEADER_WORD_COUNT, MIN_HEADER_WORD_SHARE * texts.length) &&
     !texts.some((text) => isCodeLine(text) || text.length > MAX_HEADER_CELL_LENGTH)
   );
 }

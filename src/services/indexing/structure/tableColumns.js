@@ -16,6 +16,7 @@ const MIN_LABEL_SHARE = 0.2;
 const MIN_CODE_SHARE = 0.5;
 
 const MIN_PROSE_LINE_LENGTH = 28;
+const PROSE_LENGTH_QUANTILE = 0.7;
 const MIN_PROSE_WIDTH_RATIO = 0.7;
 
 const MAX_CELL_PARAGRAPH_COUNT = 14;
@@ -65,7 +66,7 @@ function describeColumn(lines, style, nextLines = []) {
     isProse:
       computeQuantile(
         lines.map((line) => line.text.length),
-        0.7,
+        PROSE_LENGTH_QUANTILE,
       ) >= MIN_PROSE_LINE_LENGTH,
   };
 }
@@ -198,6 +199,17 @@ function isEnclosedColumn(table, column, nextColumn, style) {
       : column.lines.length <= MAX_ENCLOSED_LINE_SHARE * nextColumn.lines.length &&
         !nextColumn.isProse &&
         extendsTable(table, nextColumn, style))
+  );
+}
+
+/** Tells whether `columnLines` are two wide columns of one width, with no column headers. */
+export function areTwinTextColumns(columnLines, style) {
+  const widths = columnLines.map(measureBounds).map(({ left, right }) => right - left);
+  return (
+    columnLines.length === 2 &&
+    Math.min(...widths) >=
+      Math.max(MIN_TWIN_WIDTH_RATIO * Math.max(...widths), MIN_TEXT_COLUMN_WIDTH * style.bodySize) &&
+    !columnLines.flat().some(({ text }) => isColumnHeaderText(text))
   );
 }
 

@@ -72,6 +72,11 @@ function scoreKeyBreak(above, below, style) {
   return isNewKey ? SCORES.newKey : SCORES.newKey / 2;
 }
 
+/** A cell that opens with an icon also starts in lower case, but unlike a header it ends a sentence. */
+function isWrappedHeader({ text }) {
+  return LOWER_CASE_START_PATTERN.test(text) && !isCodeLine(text) && !text.endsWith('.');
+}
+
 /** Favours a cut below the column headers, which may stand on slightly different levels. */
 function scoreHeaderEnds(levels) {
   const countHeaders = (level = []) =>
@@ -81,8 +86,7 @@ function scoreHeaderEnds(levels) {
     const followsHeaders =
       above && countHeaders(above) === above.length && above.length + countHeaders(levels[index - 2]) > 1;
     const continuesHeaders =
-      countHeaders(level) === level.length ||
-      level.some(({ line }) => LOWER_CASE_START_PATTERN.test(line.text) && !isCodeLine(line.text));
+      countHeaders(level) === level.length || level.some(({ line }) => isWrappedHeader(line));
     return followsHeaders && !continuesHeaders ? SCORES.headerEnd : 0;
   });
 }

@@ -51,6 +51,10 @@ function isPlainHeading(paragraph, next) {
   );
 }
 
+function isUpperCaseSentence({ text, gapAbove }) {
+  return CAPITALS_PATTERN.test(text) && text.includes(' ') && gapAbove >= MIN_GAP_ABOVE_PLAIN_HEADING;
+}
+
 function isHeading(paragraph, next, style) {
   const { lines, text } = paragraph;
   const [{ size, marker }] = lines;
@@ -60,8 +64,9 @@ function isHeading(paragraph, next, style) {
   if (size < MIN_HEADING_SIZE_RATIO * style.bodySize && !SECTION_NUMBER_PATTERN.test(text)) return false;
   const isLarge = size >= MIN_LARGE_SIZE_RATIO * style.bodySize && next?.lines[0].size !== size;
   if (CLOSED_SENTENCE_PATTERN.test(text)) {
-    // Troubleshooting lists state each problem as an emphasized sentence above its remedies.
+    // Troubleshooting lists state each problem as an emphasized or upper-case sentence above its remedies.
     const headsBullets = marker === null && next?.lines[0].marker === '•';
+    if (headsBullets && isUpperCaseSentence(paragraph) && !CAPITALS_PATTERN.test(next.text)) return true;
     return (
       (headsBullets || SECTION_NUMBER_PATTERN.test(text)) &&
       lines.length === 1 &&

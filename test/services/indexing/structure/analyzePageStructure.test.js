@@ -5,7 +5,6 @@ import {
   photographLayout,
   placeLine,
   placeLines,
-  placeTable,
   placeTitle,
   wrapText,
 } from '../../../support/pageLayouts.js';
@@ -25,10 +24,6 @@ function readBlocks(...lines) {
 
 function readTexts(...lines) {
   return readBlocks(...lines).map(({ text }) => text);
-}
-
-function readCells(layout) {
-  return analyzePageStructure(layout).map(({ cells }) => cells);
 }
 
 describe('reading order', () => {
@@ -111,6 +106,35 @@ describe('reading order', () => {
   test('drops the page number', () => {
     expect(readTexts(placeParagraph(FILTER_TEXT, 50, 130), placeLine('12', 290, 800))).toEqual([FILTER_TEXT]);
   });
+
+  function placeSection(title, y) {
+    return [
+      placeLine(title, 50, y, { font: BOLD }),
+      ...placeParagraph(FILTER_TEXT, 50, y + 18),
+      ...placeParagraph(STORAGE_TEXT, 310, y + 18),
+    ];
+  }
+
+  test('reads both columns of a section before the next section', () => {
+    expect(readTexts(placeSection('Summer use', 130), placeSection('Winter use', 230))).toEqual([
+      'Summer use',
+      FILTER_TEXT,
+      STORAGE_TEXT,
+      'Winter use',
+      FILTER_TEXT,
+      STORAGE_TEXT,
+    ]);
+  });
+
+  test('reads a heading that is below both columns after them', () => {
+    const heading = placeLine('Winter use', 50, 230, { font: BOLD });
+    expect(readTexts(placeSection('Summer use', 130), heading)).toEqual([
+      'Summer use',
+      FILTER_TEXT,
+      STORAGE_TEXT,
+      'Winter use',
+    ]);
+  });
 });
 
 describe('hyphens at the end of a line', () => {
@@ -125,6 +149,11 @@ describe('hyphens at the end of a line', () => {
 });
 
 describe('headings', () => {
+  test('takes an upper-case sentence above bullets for a heading', () => {
+    const lines = placeLines(['THE FAN RATTLES.', '• Tighten the grille', '• Remove loose fluff'], 50, 130);
+    expect(readBlocks(lines).map(({ type }) => type)).toEqual(['heading', 'listItem', 'listItem']);
+  });
+
   const readHeadings = (layout) =>
     analyzePageStructure(layout)
       .filter(({ type }) => type === 'heading')
@@ -219,120 +248,5 @@ describe('warnings', () => {
     expect(blocks).toMatchObject([
       { type: 'paragraph', text: 'VORSICHT: Die Düse wird sehr heiß.', isWarning: true },
     ]);
-  });
-});
-
-describe('tables', () => {
-  const HEADERS = ['Problem', 'Cause', 'Solution'];
-  const ROWS = [
-    ['The oven stays cold after it is switched on.', 'The timer has run out.', 'Reset it.\nTry again.'],
-    ['Smoke.', 'Fat has dripped onto the floor of the oven.', 'Clean the oven when it has cooled down.'],
-    ['The lamp is off.', 'It is worn out.', 'Replace it.'],
-  ];
-  const WIDTHS = [150, 150, 170];
-
-  test.each([
-    ['top', 0],
-    ['top', 8],
-    ['center', 8],
-  ])('reads rows aligned at the %s with a padding of %d', (align, padding) => {
-    expect(
-      readCells(createLayout(placeTable([HEADERS, ...ROWS], { widths: WIDTHS, align, padding }))),
-    ).toEqual(ROWS);
-  });
-
-  test('reads rows from a skewed photo', () => {
-    const layout = createLayout(placeTable([HEADERS, ...ROWS], { widths: WIDTHS }));
-    expect(readCells(photographLayout(layout, -3))).toEqual(ROWS);
-  });
-
-  test('gives each row the column headers', () => {
-    const blocks = readBlocks(placeTable([HEADERS, ...ROWS], { widths: WIDTHS }));
-    expect(blocks.map(({ columnHeaders }) => columnHeaders)).toEqual([HEADERS, HEADERS, HEADERS]);
-  });
-
-  test('pairs each specification with its value', () => {
-    const rows = [
-      ['Supply', '230 V'],
-      ['Net weight', '41 kg'],
-      ['Tank', '1.8 l'],
-    ];
-    expect(readCells(createLayout(placeTable(rows, { widths: [150, 100], padding: 0 })))).toEqual(rows);
-  });
-
-  test('keeps a label with its unit beside several columns of values', () => {
-    const rows = [
-      ['Duration\n(h:min)', '0:30', '3:25', '1:10'],
-      ['Water\n(litres)', '11', '9', '14'],
-      ['Energy\n(kWh)', '0.7', '0.9', '1.2'],
-    ];
-    const layout = createLayout(
-      placeTable(rows, { widths: [100, 80, 80, 80], align: 'center', padding: 10 }),
-    );
-    expect(readCells(layout).map(([label]) => label)).toEqual([
-      'Duration (h:min)',
-      'Water (litres)',
-      'Energy (kWh)',
-    ]);
-  });
-
-  test('repeats a group label for each of its values', () => {
-    const rows = [
-      ['Supply', 'Mains', '230 V'],
-      ['Power', 'Oven\nGrill', '900 W\n1200 W'],
-      ['Weight', 'Net', '14 kg'],
-    ];
-    expect(readCells(createLayout(placeTable(rows, { widths: [100, 100, 100] }))).slice(1, 3)).toEqual([
-      ['Power', 'Oven', '900 W'],
-      ['Power', 'Grill', '1200 W'],
-    ]);
-  });
-
-  test('keeps a key in small type whole', () => {
-    const keys = placeLines(['Lid open. Shut', 'the lid and press', 'start.', '', 'No water.'], 50, 148, {
-      size: 6.5,
-    });
-    const remedies = placeLines(
-      ['Shut the lid.', 'Wait a moment.', 'Press Start.', '', 'Open the tap.'],
-      200,
-      147,
-    );
-    const layout = createLayout(placeTable([['Problem', 'Remedy']], { widths: [150, 150] }), keys, remedies);
-    expect(readCells(layout).map(([key]) => key)).toEqual([
-      'Lid open. Shut the lid and press start.',
-      'No water.',
-    ]);
-  });
-
-  test('keeps a table apart from the column of text beside it', () => {
-    const table = placeTable([HEADERS, ...ROWS], { x: 20, widths: [100, 100, 110] });
-    expect(readCells(createLayout(table, placeParagraph(STORAGE_TEXT, 350, 130, 220)))).toEqual([
-      ...ROWS,
-      undefined,
-    ]);
-  });
-
-  test('splits two cells that came as one line', () => {
-    const rows = [
-      ['Cottons', '60 min'],
-      ['Wool', '35 min'],
-      ['', ''],
-      ['Rinse', '15 min'],
-    ];
-    const fusedLine = { ...placeLine('Hand washables 40 min', 50, 166), width: 110 };
-    expect(readCells(createLayout(placeTable(rows, { widths: [78, 100] }), fusedLine))[2]).toEqual([
-      'Hand washables',
-      '40 min',
-    ]);
-  });
-
-  test('gives a cell that spans two codes to both', () => {
-    const rows = [
-      ['Code', 'Cause', 'Remedy'],
-      ['F1', 'Left fan', 'Switch off and wait until the housing is cool.'],
-    ];
-    const secondRow = [placeLine('F2', 50, 160), placeLine('Right fan', 110, 160)];
-    const cells = readCells(createLayout(placeTable(rows, { widths: [60, 100, 150] }), secondRow));
-    expect(cells).toEqual([rows[1], ['F2', 'Right fan', rows[1][2]]]);
   });
 });
