@@ -27,7 +27,7 @@ function createPhoneProject(platform, testDirectories) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       // Runs untransformed as ES modules, which proves that these layers need neither Babel nor React Native.

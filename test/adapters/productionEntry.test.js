@@ -28,6 +28,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: async () => {} } }));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('react-native-pdf', () => () => null);
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));
 jest.mock('rn-mlkit-ocr', () => ({}));

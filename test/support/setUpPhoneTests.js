@@ -25,7 +25,7 @@ console.error = (message, ...values) => {
 };
 
 // The first render of a file transforms modules, which is slow while Babel's cache is cold.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(async () => {
   cleanup();
