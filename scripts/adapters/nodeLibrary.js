@@ -6,7 +6,7 @@ import { closeLibrary, openLibrary } from '../../src/services/library/openLibrar
 import { createNodeAdapters } from './createNodeAdapters.js';
 import { createNodeManualAdapters } from './manualAdapters.js';
 
-export const OCR_CACHE_DIRECTORY = join(tmpdir(), 'dogear-ocr-cache');
+const OCR_CACHE_DIRECTORY = join(tmpdir(), 'dogear-ocr-cache');
 
 /** Returns the { uri, name, size } that a file picker would give for `path`. */
 export function describeFile(path) {

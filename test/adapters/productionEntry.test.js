@@ -16,8 +16,10 @@ jest.mock('expo', () => ({
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: require('../fakes/expoSqlite.js').openDatabaseAsync }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ status: 'denied', granted: false, canAskAgain: false }),
 }));
 jest.mock('expo-ai-kit', () => ({ isAvailable: async () => false }));
 jest.mock('@react-native-ai/apple', () => ({ AppleFoundationModels: { isAvailable: () => false } }));

@@ -21,7 +21,7 @@ import {
 export const CANNED_PAGE_TEXT =
   'Rinse the filter under running water once a month, and then put it back in its place.';
 /** The pages of the PDF at FAKE_LINKS.pdf. */
-export const LINKED_MANUAL_PAGES = [CANNED_PAGE_TEXT, 'E5: drain blocked'];
+const LINKED_MANUAL_PAGES = [CANNED_PAGE_TEXT, 'E5: drain blocked'];
 
 async function readFile(fileStore, path) {
   const byteLength = await fileStore.getFileSize(path);

@@ -7,7 +7,7 @@ import { createManualFakes } from '../fakes/manualFakes.js';
 import { createRecordingPdfPrinter } from '../fakes/pdfPrinter.js';
 import { addTeardownTask, createTemporaryDirectory } from './teardown.js';
 
-export const TEST_TODAY = '2025-04-05';
+const TEST_TODAY = '2025-04-05';
 
 /**
  * Returns real SQLite and files in a temporary directory, with fakes for everything else.
