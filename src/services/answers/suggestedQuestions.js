@@ -1,13 +1,14 @@
 import { selectHeadings } from '../../database/chunks.js';
 import { selectReadyManualIndexes } from '../../database/manualIndexes.js';
 import { foldText } from '../foldText.js';
+import { splitWords } from '../indexing/terms/splitWords.js';
 import { answerQuestion } from './answerQuestion.js';
 
 const MAX_SUGGESTION_COUNT = 4;
 const MAX_ATTEMPT_COUNT = 12;
 const MAX_HEADING_LENGTH = 45;
 const HEADING_MARKUP_PATTERN = /^[\d.)\s<[-]+|[\s.>\]]+$/g;
-const UNSUITABLE_HEADING_PATTERN = /[\d:;,.!+•|/(]|^.{0,3}$|\s(a|an|for|of|the|to|your)$|\sand\b/i;
+const UNSUITABLE_HEADING_PATTERN = /[\d:;,.!+•|/(\\_]|^.{0,3}$|\s(a|an|for|of|the|to|your)$|\sand\b/i;
 // These two are tested against the folded heading.
 const BOILERPLATE_PATTERN =
   /warning|caution|danger|^note|important|safety (in|pre)|content|index|introduction|general|dear|warnung|achtung|vorsicht|hinweis|inhalt|avertissement|attention|remarque|sommaire|consignes/;
@@ -15,32 +16,38 @@ const EVERYDAY_TOPIC_PATTERN =
   /clean|filter|filtre|descal|lock|defrost|replac|clock|timer|reset|connect|reinig|entkalk|sicherung|uhr|nettoy|detartr|securite enfant|horloge/;
 
 const ENGLISH_VERBS =
-  `add adjust cancel change charge check choose clean connect defrost descale drain empty fill
-  install level load lock open pair pause remove replace reset select set start stop store unlock update use`.split(
-    /\s+/,
-  );
+  splitWords(`add adjust cancel change charge check choose clean connect defrost descale drain empty fill
+  install level load lock open pair pause remove replace reset select set start stop store unlock update use`);
+const ENGLISH_DETERMINERS = ['the', 'a', 'an', 'your'];
+const FINAL_E_PATTERN = /e$/;
+const LEADING_YOUR_PATTERN = /^your /;
 const FRENCH_INFINITIVE_PATTERN = /^\S+(er|ir|re) (le |la |les |l['’]|un |une |du |des |votre )/;
 
 function findEnglishVerb(word) {
   return ENGLISH_VERBS.find((verb) =>
-    [`${verb.replace(/e$/, '')}ing`, `${verb}${verb.at(-1)}ing`].includes(word),
+    [`${verb.replace(FINAL_E_PATTERN, '')}ing`, `${verb}${verb.at(-1)}ing`].includes(word),
   );
 }
 
-/** "Cleaning the filter" becomes "How do I clean the filter?". Any other heading is offered as a topic. */
+/** "Cleaning the hinge" becomes "How do I clean the hinge?". Any other heading is offered as a topic. */
 function phraseQuestion(heading, language) {
   const lowerCaseHeading = heading.toLowerCase();
   const [firstWord, ...otherWords] = lowerCaseHeading.split(' ');
-  const verb =
-    language === 'en' && ['the', 'a', 'an', 'your'].includes(otherWords[0]) && findEnglishVerb(firstWord);
-  if (verb) return `How do I ${verb} ${otherWords.join(' ').replace(/^your /, 'the ')}?`;
+  const verb = language === 'en' && ENGLISH_DETERMINERS.includes(otherWords[0]) && findEnglishVerb(firstWord);
+  if (verb) return `How do I ${verb} ${otherWords.join(' ').replace(LEADING_YOUR_PATTERN, 'the ')}?`;
   if (language === 'fr' && FRENCH_INFINITIVE_PATTERN.test(lowerCaseHeading))
     return `Comment ${lowerCaseHeading} ?`;
   return heading[0].toUpperCase() + (heading === heading.toUpperCase() ? lowerCaseHeading : heading).slice(1);
 }
 
+/** A suggestion scores for being a question and for an everyday topic. Steps add to either, but are not enough. */
+function scoreSuggestion(text, hasSteps) {
+  const score = Number(text.endsWith('?')) + Number(EVERYDAY_TOPIC_PATTERN.test(foldText(text)));
+  return score > 0 && hasSteps ? score + 1 : score;
+}
+
 /** Returns a manual's suggestions in one language, most useful first. */
-async function listLanguageCandidates(context, manualId, language) {
+async function listManualCandidates(context, manualId, language) {
   const rows = await selectHeadings(context.database, manualId, language);
   return rows
     .map(({ heading, hasSteps }) => ({ heading: heading.replace(HEADING_MARKUP_PATTERN, ''), hasSteps }))
@@ -50,17 +57,25 @@ async function listLanguageCandidates(context, manualId, language) {
     .filter(({ heading }) => !BOILERPLATE_PATTERN.test(foldText(heading)))
     .map(({ heading, hasSteps }) => {
       const text = phraseQuestion(heading, language);
-      const qualities = [text.endsWith('?'), EVERYDAY_TOPIC_PATTERN.test(foldText(text))].filter(Boolean);
-      return { text, heading, manualId, score: qualities.length && qualities.length + hasSteps };
+      return { text, heading, manualId, score: scoreSuggestion(text, hasSteps) };
     })
     .filter(({ text, score }) => score > 0 && text.includes(' '))
     .sort((first, second) => second.score - first.score);
 }
 
-/** Prefers the phone's language, unless the manual has nothing to suggest in it, such as only a warranty page. */
-async function listCandidates(context, { manualId, languages }) {
-  const candidates = await listLanguageCandidates(context, manualId, context.deviceLocale.getLanguageCode());
-  return candidates.length > 0 ? candidates : listLanguageCandidates(context, manualId, languages[0]);
+/** Returns the suggestions of the newest manuals in the language that getLanguage(index) gives, interleaved. */
+async function listCandidates(context, indexes, getLanguage) {
+  const candidates = [];
+  const newestIndexes = indexes
+    .filter((index) => index.languages.includes(getLanguage(index)))
+    .slice(-MAX_SUGGESTION_COUNT);
+  for (const index of newestIndexes) {
+    const manualCandidates = await listManualCandidates(context, index.manualId, getLanguage(index));
+    candidates.push(
+      ...manualCandidates.map((candidate, rank) => ({ ...candidate, productName: index.name, rank })),
+    );
+  }
+  return candidates.sort((first, second) => first.rank - second.rank).slice(0, MAX_ATTEMPT_COUNT);
 }
 
 async function isAnsweredUnderHeading(context, { text, heading, manualId }, productId) {
@@ -68,28 +83,28 @@ async function isAnsweredUnderHeading(context, { text, heading, manualId }, prod
   return passage?.manualId === manualId && Boolean(passage.heading?.includes(heading));
 }
 
+/** Asks each candidate, and keeps those that their own section answers. */
+async function selectAnswerableQuestions(context, candidates, { productId, hasSeveralProducts }) {
+  const questions = new Set();
+  for (const candidate of candidates) {
+    const text = hasSeveralProducts ? `${candidate.text} (${candidate.productName})` : candidate.text;
+    if (await isAnsweredUnderHeading(context, { ...candidate, text }, productId)) questions.add(text);
+    if (questions.size === MAX_SUGGESTION_COUNT) break;
+  }
+  return [...questions];
+}
+
 /**
  * Returns up to 4 questions drawn from the headings of a product's manuals, or of the newest manuals if
- * productId is null. Each is asked first, and kept only if its own section answers it.
+ * productId is null. They are in the phone's language, or, if it yields none, in each manual's main language.
  */
 export async function listSuggestedQuestions(context, productId) {
-  const indexes = (await selectReadyManualIndexes(context.database, productId)).slice(-MAX_SUGGESTION_COUNT);
+  const indexes = await selectReadyManualIndexes(context.database, productId);
   const hasSeveralProducts = indexes.some((index) => index.productId !== indexes[0].productId);
-  const candidates = [];
-  for (const index of indexes) {
-    const suffix = hasSeveralProducts ? ` (${index.name})` : '';
-    const manualCandidates = await listCandidates(context, index);
-    candidates.push(
-      ...manualCandidates.map((candidate, rank) => ({ ...candidate, text: candidate.text + suffix, rank })),
-    );
-  }
-
-  const suggestions = new Set();
-  for (const candidate of candidates
-    .sort((first, second) => first.rank - second.rank)
-    .slice(0, MAX_ATTEMPT_COUNT)) {
-    if (await isAnsweredUnderHeading(context, candidate, productId)) suggestions.add(candidate.text);
-    if (suggestions.size === MAX_SUGGESTION_COUNT) break;
-  }
-  return [...suggestions];
+  const listQuestions = async (getLanguage) => {
+    const candidates = await listCandidates(context, indexes, getLanguage);
+    return selectAnswerableQuestions(context, candidates, { productId, hasSeveralProducts });
+  };
+  const questions = await listQuestions(() => context.deviceLocale.getLanguageCode());
+  return questions.length > 0 ? questions : listQuestions((index) => index.languages[0]);
 }

@@ -49,3 +49,11 @@ test('uses the manual’s main language when its pages in the phone’s language
   ]);
   expect(await listSuggestedQuestions(context, productId)).toEqual(['Comment nettoyer le filtre ?']);
 });
+
+test('leaves out manuals in another language when one is in the phone’s language', async () => {
+  const { context } = await openLibraryWithManual([typesetPage('# Cleaning the hinge', BODY)]);
+  await addProductWithManual(context, { name: 'Kettle' }, [
+    typesetPage('# Nettoyer le filtre', 'Retirez le filtre et rincez-le sous le robinet chaque semaine.'),
+  ]);
+  expect(await listSuggestedQuestions(context, null)).toEqual(['How do I clean the hinge? (Tumble dryer)']);
+});
