@@ -21,6 +21,7 @@ describe('finding the section', () => {
     ['the name of the product', 'Norvik tumble dryer child lock', 'Child lock'],
     ['a symptom in everyday words', 'it really stinks since Tuesday', 'Unpleasant odour'],
     ['a negated symptom', 'the drum won’t rotate', 'The drum does not turn'],
+    ['a misspelled negation', 'drum deosnt turn', 'The drum does not turn'],
     ['a request for a figure', 'how heavy is it', 'Net weight'],
   ])('from %s', async (_, question, expectedHeading) => {
     const { ask } = await openLibraryWithManual();
@@ -33,6 +34,28 @@ describe('finding the section', () => {
       typesetPage('# Drip tray', 'Slide it out and rinse it in warm water once a week.'),
     ]);
     expect((await ask('drip tray')).passages[0].heading).toBe('Drip tray');
+  });
+
+  test('prefers the troubleshooting entry whose heading names the symptom', async () => {
+    const { ask } = await openLibraryWithManual([
+      typesetPage('# Troubleshooting', [
+        ['Problem', 'Solution'],
+        ['Slow drying', 'Fan noise is a sign of lint.'],
+        ['Noise', 'Tighten the fan.'],
+      ]),
+    ]);
+    expect((await ask('why is there fan noise')).passages[0].heading).toBe('Noise');
+  });
+
+  test('does not answer a procedure from a troubleshooting heading with only a related word', async () => {
+    const { ask } = await openLibraryWithManual([
+      typesetPage('# Troubleshooting', [
+        ['Problem', 'Solution'],
+        ['Drying time varies', 'Sort the load by fabric.'],
+        ['Excessive vibration', 'Tighten the feet.'],
+      ]),
+    ]);
+    expect((await ask('how do I use the clock')).kind).toBe('notFound');
   });
 
   test('takes a degree sign for a temperature', async () => {

@@ -34,7 +34,7 @@ export const ENGLISH_PRODUCT_SYNONYMS = `
   grill, broil, broiler
   turntable, glass plate, glass tray, rotating plate > plate
   foil, tinfoil, aluminium, aluminum > metal
-  self clean, pyrolytic, pyrolysis, auto clean > clean
+  self clean, pyrolytic, pyrolysis, auto clean
   burnt, burned, scorched, overcooked > dark
   undercooked, raw, underdone > not cooked
   hood, extractor, range hood
@@ -44,6 +44,8 @@ export const ENGLISH_PRODUCT_SYNONYMS = `
   portafilter, filter holder > handle
   grounds, ground coffee, puck > coffee
   grinder, mill > grind
+  cocoa, hot chocolate, chocolate, choc
+  cappuccino, latte, macchiato, flat white > milk, milk foam
   weak, watery, thin > strength
   strong, strength, intensity
   cup, mug

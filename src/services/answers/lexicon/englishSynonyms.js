@@ -52,6 +52,7 @@ export const ENGLISH_SYNONYMS = `
   allowed, permitted > suitable, safe
   safe, suitable > proof, never
   holiday, vacation, away, absence > long period, extended period, not used, long time
+  unused, not used, not in use, out of use > long period, extended period, storage
   winter, frost, freezing weather > frozen, freeze, winterize
   power cut, power failure, power outage, blackout, outage, power interruption, power loss, mains failure
   power, electricity, mains, electric > energy, supply
@@ -126,6 +127,7 @@ export const ENGLISH_SYNONYMS = `
   reheat, warm up > heat
   defrost, thaw, unfreeze, de ice
   ice, frost, icy, iced up > frozen, defrost
+  boost, turbo, powerful, jet > forced, quick, rapid
   fast, quick, rapid, speedy, express, hurry > short, speed, super
   slow, sluggish, ages, forever > long
   big, large, bulky
@@ -198,6 +200,8 @@ export const ENGLISH_SYNONYMS = `
   baked on, burnt on, caked, crusty, stubborn, encrusted > heavily soiled, residue
   uneven, unevenly, patchy, lopsided > evenly, level, unbalanced
   tilt, lean, slope, wonky, crooked > level, feet
+  misaligned, out of line, not flush, not line up, sag, droop > align, level, height
+  peel, flake, rub off > wear, coating
   tip over, topple > stability, secure
   loose, slack > tighten, secure
   tighten, screw > secure

@@ -39,7 +39,7 @@ export const FRENCH_SYNONYMS = `
   détartrer, détartrage > calcaire, tartre
   odeur, puer, pue, sentir mauvais, sent mauvais, puanteur > désodoriser
   fumée, fumer
-  étincelle, arc électrique > crépitement
+  étincelle, éclair, arc électrique > crépitement
   bruit, bruyant, vacarme, boucan > vibration, sonore
   claquer, grincer, siffler, bourdonner, cogner, ronronner > bruit
   vibrer, vibration, trembler, secouer, bouger, sauter > déséquilibre, balourd, niveau
@@ -56,7 +56,7 @@ export const FRENCH_SYNONYMS = `
   écran, affichage, afficheur
   bouton, touche, sélecteur, molette > commande
   heure, horloge, pendule
-  minuterie, minuteur, chronomètre, temporisateur
+  minuterie, minuteur, chronomètre, temporisateur, compte à rebours > durée
   différé, différer, retarder, plus tard, décaler > départ différé, fin différée, programmer
   enfant, bébé, gamin, petit > sécurité enfant, verrouillage
   sécurité enfant, verrouillage, verrouiller, bloquer, verrou
@@ -118,7 +118,7 @@ export const FRENCH_SYNONYMS = `
   télé, télévision, téléviseur, tv
   appli, application
   automatique, auto, tout seul
-  ne démarre pas, ne fonctionne pas, ne marche pas, ne s'allume pas, ne répond pas, mort > alimentation
+  ne démarre pas, ne fonctionne pas, ne marche pas, ne s'allume pas, ne répond pas, ne marche plus, ne fonctionne plus, ne s'allume plus, ne démarre plus, mort > alimentation
   ne chauffe pas, reste froid > température, chauffage
   eau stagne, eau reste, plein d'eau > vidange, évacuation
   pas d'eau, ne se remplit pas > arrivée d'eau, robinet
@@ -126,7 +126,7 @@ export const FRENCH_SYNONYMS = `
   vitre, verre, fenêtre > porte
   rouille, corrosion, rouillé
   gras, graisse, huile
-  brûlé, cramé, carbonisé > trop cuit
+  brûlé, cramé, carbonisé, calciné > trop cuit, incrusté, résidu
   cru, pas cuit > cuisson
   déborder, renverser, éclaboussure, projection
   froissé, pli, chiffonné > repassage, défroissage

@@ -2,6 +2,8 @@
 export const GERMAN_SYNONYMS = `
   einschalten, anschalten, anmachen, anstellen, eingeschaltet, angehen > starten, aktivieren, inbetriebnahme
   ausschalten, abschalten, ausmachen, abstellen, ausgeschaltet, ausgehen > beenden, deaktivieren, stoppen
+  außer betrieb nehmen, außer betrieb, außerbetriebnahme, stilllegen > ausschalten, abschalten
+  in betrieb nehmen, inbetriebnahme, erstinbetriebnahme > einschalten
   aktivieren > einschalten, einstellen
   deaktivieren, aufheben > ausschalten, entsperren
   starten, beginnen, anfangen, loslegen, anlaufen, anspringen > einschalten, start
@@ -98,7 +100,7 @@ export const GERMAN_SYNONYMS = `
   minimal, mindestens, min
   dauer, dauern, lange > zeit, minuten
   schnell, kurz, express
-  urlaub, ferien, abwesenheit, verreisen > längere zeit
+  urlaub, ferien, abwesenheit, verreisen, wegfahren, reise > längere zeit
   umzug, umziehen, transport, transportieren
   entsorgen, wegwerfen, wegschmeißen, entsorgung, recycling > altgerät, müll
   garantie, gewährleistung
@@ -109,7 +111,7 @@ export const GERMAN_SYNONYMS = `
   sender, kanal > programm
   aktualisieren, update, aktualisierung
   nicht warm, nicht heiß, bleibt kalt, heizt nicht > erwärmt, temperatur
-  geht nicht, startet nicht, funktioniert nicht, läuft nicht, reagiert nicht, nicht angehen, tot > nicht starten
+  geht nicht, startet nicht, funktioniert nicht, läuft nicht, reagiert nicht, nicht angehen, anspringen nicht, tot > nicht starten
   kein wasser > wasserzulauf, wasserhahn
   wasser steht, restwasser > abpumpen, ablauf
   sicherung, schutzschalter, fi > auslösen
@@ -138,6 +140,9 @@ export const GERMAN_SYNONYMS = `
   lauter, leiser > lautstärke
   saugkraft, saugleistung
   heizung, heizkörper > heizen
+  kessel, heizkessel, therme, brenner > heizung, heizungsanlage
+  zusammen, gleichzeitig, kombinieren, kombination, kombiniert
+  hochdruckreiniger, dampfreiniger, dampfstrahler > wasserstrahl, abspritzen
   warmwasser, brauchwasser, heißwasser
   winter, frost, einfrieren > frostschutz, einwinterung
   einwintern, einwinterung, überwintern, überwinterung, winterfest > winter, frost

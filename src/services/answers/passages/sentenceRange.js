@@ -9,6 +9,8 @@ const REPEATED_CONCEPT_FACTOR = 0.3;
 const PROCEDURE_START_SCORE_RATIO = 0.4;
 const FIGURE_FACTOR = 1.5;
 const LEADING_CONTEXT_RATIO = 0.2;
+const MAX_INTRODUCTION_RATIO = 0.5;
+const NON_DIGIT_PATTERN = /\D/g;
 
 // A range is [start, end): indexes into the section's sentences.
 
@@ -43,7 +45,7 @@ function findStepLists(sentences) {
   let lastNumber = Infinity;
   sentences.forEach(({ block }, index) => {
     if (!isStep(block)) return;
-    const number = Number(block.marker.replace(/\D/g, ''));
+    const number = Number(block.marker.replace(NON_DIGIT_PATTERN, ''));
     if (block !== sentences[index - 1]?.block && number <= lastNumber) lists.push([index, index]);
     lists.at(-1)[1] = index + 1;
     lastNumber = number;
@@ -71,7 +73,8 @@ function growRange(sentences, [start, end], maxLength) {
 
 /** Returns the range of a numbered list with the sentence that introduces it, or as much of it as fits. */
 function selectSteps(sentences, anchor, [start, end], { maxLength, maxStepsLength }) {
-  const hasShortIntroduction = anchor < start && measureLength(sentences, anchor, start) <= maxLength / 2;
+  const hasShortIntroduction =
+    anchor < start && measureLength(sentences, anchor, start) <= MAX_INTRODUCTION_RATIO * maxLength;
   const from = hasShortIntroduction ? anchor : start;
   if (measureLength(sentences, from, end) <= maxStepsLength)
     return growRange(sentences, [from, end], maxLength);
@@ -82,7 +85,7 @@ function selectSteps(sentences, anchor, [start, end], { maxLength, maxStepsLengt
 /** Text that ends in a subheading may itself be the answer, so it is an introduction only if it is quoted too. */
 function isIntroduction(sentences, startsSection, { maxLength }) {
   const length = measureLength(sentences, 0, sentences.length);
-  if (sentences.some(({ block }) => block.isSubheading)) return length <= maxLength / 2;
+  if (sentences.some(({ block }) => block.isSubheading)) return length <= MAX_INTRODUCTION_RATIO * maxLength;
   return startsSection || length <= maxLength;
 }
 

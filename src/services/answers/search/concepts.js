@@ -15,6 +15,11 @@ export function isRequired({ role }) {
   return role === 'subject' || role === 'generic';
 }
 
+/** Tells whether a looked-up concept is in neither the manuals nor the synonym maps. */
+export function isUnknown({ alternatives, isInLexicon }) {
+  return alternatives.length === 0 && !isInLexicon;
+}
+
 export function namesSymptom({ role, phrases }, language) {
   return role === 'subject' && [...phrases.keys()].some((phrase) => isSymptomTerm(phrase, language));
 }

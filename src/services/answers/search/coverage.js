@@ -1,5 +1,6 @@
-import { isRequired } from './concepts.js';
-import { getBestHits, listLines, sumWeights } from './matchTerms.js';
+import { isRequired, isUnknown } from './concepts.js';
+import { getBestHits, isTitledBySubject, listLines, sumWeights } from './matchTerms.js';
+import { isRemedy } from './questionIntent.js';
 import { STRENGTHS } from './strengths.js';
 
 // The share of the question's weight that a chunk must cover. A troubleshooting entry needs least,
@@ -37,9 +38,11 @@ function listCredits(concepts, lines, credits) {
 }
 
 /** Returns how fully each concept is covered, by the headings and the adjacent sentences that cover most. */
-function computeCredits({ concepts, intent }, match) {
+function computeCredits({ concepts, intent }, { topic, match }) {
   const bodyCredits = intent === 'symptom' ? SYMPTOM_BODY_CREDITS : BODY_CREDITS;
-  const inHeading = listCredits(concepts, [match.heading], HEADING_CREDITS);
+  // A troubleshooting heading names a symptom, so for any other intent it counts as body text.
+  const isOffTopic = topic === 'troubleshooting' && intent !== 'symptom';
+  const inHeading = listCredits(concepts, [match.heading], isOffTopic ? BODY_CREDITS : HEADING_CREDITS);
   const anywhere = listCredits(concepts, listLines(match), bodyCredits);
   return match.body
     .map((_, start) => [...match.context, ...match.body.slice(start, start + WINDOW_SENTENCE_COUNT)])
@@ -65,10 +68,6 @@ function isSeparatedTerm(concepts, index, match) {
   return !listLines(match).some(({ hits }) => hits.some((hit) => hits.some((other) => isPair(hit, other))));
 }
 
-function isUnknown(concept) {
-  return concept.alternatives.length === 0 && !concept.isInLexicon;
-}
-
 /** "My scooter does not start" opens with an unknown word, and only its generic verb matches. */
 function isAboutSomethingElse(concepts, credits) {
   const firstConcept = concepts.find(isRequired);
@@ -92,10 +91,12 @@ function computeDemands({ concepts, intent }, credits) {
 }
 
 /** Returns the share of the question's weight that a ranked chunk covers, from 0 to 1. */
-export function computeCoverage(query, { match }) {
+export function computeCoverage(query, chunk) {
   const { concepts, intent } = query;
-  const credits = computeCredits(query, match).map((credit, index) =>
-    intent !== 'symptom' && isSeparatedTerm(concepts, index, match) ? credit * SEPARATED_TERM_FACTOR : credit,
+  const credits = computeCredits(query, chunk).map((credit, index) =>
+    intent !== 'symptom' && isSeparatedTerm(concepts, index, chunk.match)
+      ? credit * SEPARATED_TERM_FACTOR
+      : credit,
   );
   if (isAboutSomethingElse(concepts, credits)) return 0;
   const demands = computeDemands(query, credits);
@@ -107,11 +108,10 @@ export function computeCoverage(query, { match }) {
   return coveredWeight / totalWeight;
 }
 
-function getThreshold({ concepts, intent }, { topic, match }) {
-  const isTitled = match.heading.hits.some((hit) => concepts[hit.conceptIndex].role === 'subject');
-  const isRemedy = intent === 'symptom' && topic === 'troubleshooting';
-  const { titled, untitled } = MIN_COVERAGES[isRemedy ? 'remedy' : intent] ?? MIN_COVERAGES.other;
-  return isTitled ? titled : untitled;
+function getThreshold(query, chunk) {
+  const { titled, untitled } =
+    MIN_COVERAGES[isRemedy(query, chunk) ? 'remedy' : query.intent] ?? MIN_COVERAGES.other;
+  return isTitledBySubject(query.concepts, chunk.match) ? titled : untitled;
 }
 
 /** Tells whether a ranked chunk covers enough of the question to be shown as its answer. */

@@ -51,6 +51,11 @@ export function listLines({ heading, context, body }) {
   return [heading, ...context, ...body];
 }
 
+/** Tells whether the heading holds a subject of the question. */
+export function isTitledBySubject(concepts, { heading }) {
+  return heading.hits.some((hit) => concepts[hit.conceptIndex].role === 'subject');
+}
+
 /** Returns, for each concept, the greatest `key` ('strength' or 'value') among its hits in `lines`. */
 export function getBestHits(concepts, lines, key) {
   const best = concepts.map(() => 0);

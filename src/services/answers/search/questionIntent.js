@@ -11,6 +11,10 @@ const MEASURE_QUESTION_PATTERN =
 const SYMPTOM_PATTERN =
   /\b(why|wrong|problems?|issues?|wont|cant|doesnt|isnt|not|no|cannot|unable|keeps|fix|troubleshoot|warum|wieso|nicht|kein\w*|was tun|pourquoi|pas|que faire)\b|n['’]t\b/;
 const PROCEDURE_PATTERN = /\b(how|steps|make it|wie|comment|como|hoe)\b|如何|怎[么麼样樣]|方法|كيف/;
+// A question that does not open with its question word: "please show me …", "I need to …".
+const REQUEST_PATTERN = /\b(please|where|which|(want|need|like) to|bitte|mochte|wo|voudrais|veux|aimerais)\b/;
+// A state that lasts or is excessive: "stays warm", "too loud".
+const COMPLAINT_PATTERN = /\b(stays?|remains?|still|too|bleib(t|en)|zu|restent|reste|trop|plus)\b/;
 const QUESTION_WORD_PATTERN =
   /^\W*(what|whats|which|where|when|who|can|could|is|are|does|do|should|tell|explain|was|welche\w*|wo|wann|wer|kann|darf|ist|quel\w*|qu|que|qui|ou|quand|est|peut|je peux|puis|faut)\b/;
 
@@ -26,12 +30,13 @@ const INTENT_PATTERNS = [
 const MAX_TOPIC_WORD_COUNT = 3;
 
 /** Text that asks nothing is a task ("clean the filter"), a topic ("child lock"), or otherwise a symptom. */
-function classifyStatement(text, concepts, language) {
+function classifyStatement(foldedText, concepts, language) {
   const [firstConcept] = concepts;
-  const wordCount = splitWords(text).length;
+  const wordCount = splitWords(foldedText).length;
   const opensWithAction = firstConcept?.role === 'generic' && firstConcept.previousWord === undefined;
   if (concepts.some((concept) => namesSymptom(concept, language))) return 'symptom';
-  if (opensWithAction) return 'procedure';
+  if (opensWithAction || REQUEST_PATTERN.test(foldedText)) return 'procedure';
+  if (COMPLAINT_PATTERN.test(foldedText)) return 'symptom';
   return wordCount === concepts.length && wordCount <= MAX_TOPIC_WORD_COUNT ? 'fact' : 'symptom';
 }
 
@@ -40,6 +45,11 @@ export function detectIntent(text, concepts, language) {
   const foldedText = foldText(text);
   return (
     INTENT_PATTERNS.find(([, pattern]) => pattern.test(foldedText))?.[0] ??
-    classifyStatement(text, concepts, language)
+    classifyStatement(foldedText, concepts, language)
   );
+}
+
+/** Tells whether a chunk is a troubleshooting entry and the question describes a symptom. */
+export function isRemedy({ intent }, { topic }) {
+  return intent === 'symptom' && topic === 'troubleshooting';
 }

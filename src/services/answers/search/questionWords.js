@@ -9,6 +9,7 @@ const CJK_FUNCTION_WORD_PATTERN =
   /如何|怎[么麼]?[样樣办辦]?|[为為]?什[么麼]|请问|請問|[是的吗嗎呢了我]|方法|教えて|(?:は|を|の|が|に)?(?:どう|どの|なぜ|何)[ぁ-ん]*|(?:する|します|ます|です|たい)[ぁ-ん]*|어떻게|방법|[하되]나요|합니까/g;
 const ENGLISH_PARTICLES = new Set(['on', 'off', 'up', 'down', 'out']);
 const GERMAN_PARTICLES = new Set(['ein', 'aus', 'an', 'ab', 'auf', 'um', 'zu', 'zuruck', 'nach', 'vor']);
+const GERMAN_DETERMINERS = new Set(['der', 'die', 'das', 'mein', 'meine', 'unser', 'unsere']);
 
 /** "Turn the lock off" becomes "turn off the lock". */
 function joinEnglishParticle(words) {
@@ -19,13 +20,20 @@ function joinEnglishParticle(words) {
   return [...words.slice(0, verbIndex + 1), particle, ...words.slice(verbIndex + 1, -1)];
 }
 
+/** The verb is the first content word, unless the clause opens with its subject: "die Lampe geht aus". */
+function findGermanVerbIndex(words, particle) {
+  if (!GERMAN_DETERMINERS.has(words[0])) return words.findIndex((word) => !isStopWord(word, 'de'));
+  return words.findLastIndex((word) => getSynonymMap('de').has(getTerm(particle + word, 'de')));
+}
+
 /** "Wie stelle ich den Timer ein" becomes "wie einstelle ich den Timer". */
 function joinGermanParticle(words) {
   const particle = words.at(-1);
   if (!GERMAN_PARTICLES.has(particle)) return words;
-  const verbIndex = words.slice(0, -1).findIndex((word) => !isStopWord(word, 'de'));
+  const otherWords = words.slice(0, -1);
+  const verbIndex = findGermanVerbIndex(otherWords, particle);
   if (verbIndex < 0) return words;
-  return words.slice(0, -1).map((word, index) => (index === verbIndex ? particle + word : word));
+  return otherWords.map((word, index) => (index === verbIndex ? particle + word : word));
 }
 
 const PARTICLE_JOINERS = new Map([

@@ -1,7 +1,8 @@
 import { NEGATION_TERM } from '../../indexing/terms/extractTerms.js';
 import { isRequired } from './concepts.js';
 import { containsFigure } from './figures.js';
-import { listLines, matchChunks } from './matchTerms.js';
+import { isTitledBySubject, listLines, matchChunks } from './matchTerms.js';
+import { isRemedy } from './questionIntent.js';
 import { computeRelevance } from './relevance.js';
 
 const CANDIDATE_COUNT = 60;
@@ -37,10 +38,6 @@ function hasRequestedFigure(query, { kind, match }) {
   );
 }
 
-function isRemedy({ intent }, { topic }) {
-  return intent === 'symptom' && topic === 'troubleshooting';
-}
-
 /** "It won't fill" is nearer to "Does not fill" than to "Fills slowly". */
 function hasSamePolarity({ concepts }, { match: { heading } }) {
   const isNegated = concepts.some((concept) => concept.term === NEGATION_TERM);
@@ -48,20 +45,34 @@ function hasSamePolarity({ concepts }, { match: { heading } }) {
 }
 
 // Each factor multiplies the relevance of a chunk that meets its condition.
-const PRIORS = [
-  [0.3, (query, chunk) => chunk.kind === 'navigation'],
-  [0.6, (query, chunk) => !query.languages.includes(chunk.language)],
-  [0.85, (query, chunk) => query.intent !== 'symptom' && chunk.topic === 'troubleshooting'],
-  [0.85, (query, chunk) => chunk.kind === 'tableRow' && chunk.topic === null],
-  [1.1, (query, chunk) => query.intent === 'procedure' && chunk.kind === 'steps'],
-  [1.1, (query, chunk) => isRemedy(query, chunk) && hasSamePolarity(query, chunk)],
-  [1.2, hasRequestedFigure],
-  [1.4, (query, chunk) => query.intent === 'quantity' && chunk.topic === 'specifications'],
-  [1.5, isRemedy],
-];
+const PRIORS = {
+  navigationPage: { factor: 0.3, applies: (query, chunk) => chunk.kind === 'navigation' },
+  otherLanguage: { factor: 0.6, applies: (query, chunk) => !query.languages.includes(chunk.language) },
+  unrequestedRemedy: {
+    factor: 0.85,
+    applies: (query, chunk) => query.intent !== 'symptom' && chunk.topic === 'troubleshooting',
+  },
+  dataRow: { factor: 0.85, applies: (query, chunk) => chunk.kind === 'tableRow' && chunk.topic === null },
+  requestedFigure: { factor: 1.2, applies: hasRequestedFigure },
+  specification: {
+    factor: 1.4,
+    applies: (query, chunk) => query.intent === 'quantity' && chunk.topic === 'specifications',
+  },
+  remedy: { factor: 1.2, applies: isRemedy },
+  titledRemedy: {
+    factor: 1.25,
+    applies: (query, chunk) => isRemedy(query, chunk) && isTitledBySubject(query.concepts, chunk.match),
+  },
+  samePolarityRemedy: {
+    factor: 1.1,
+    applies: (query, chunk) => isRemedy(query, chunk) && hasSamePolarity(query, chunk),
+  },
+};
 
 function computePrior(query, chunk) {
-  return PRIORS.reduce((prior, [factor, applies]) => (applies(query, chunk) ? prior * factor : prior), 1);
+  return Object.values(PRIORS)
+    .filter(({ applies }) => applies(query, chunk))
+    .reduce((prior, { factor }) => prior * factor, 1);
 }
 
 /** Chunks of prose under one heading share a key; each table row has its own. */

@@ -11,7 +11,10 @@ const TYPICAL_TERM_COUNT = 40;
 const BEST_SENTENCE_WEIGHT = 0.4;
 const HEADING_FIT_WEIGHT = 0.15;
 const ADJACENT_PAIR_WEIGHT = 0.5;
-const SECTION_WEIGHT = 0.3;
+const SECTION_WEIGHT = 0.6;
+
+// A heading's section number says nothing about its subject.
+const NUMBER_TERM_PATTERN = /^\d/;
 
 function scoreFields(concepts, match) {
   const termCount = match.body.reduce((sum, line) => sum + line.termCount, 0);
@@ -37,11 +40,12 @@ function scoreBestSentence(concepts, { heading, body }) {
   return Math.max(...body.map((line) => sumMatchedWeights(concepts, [heading, line])));
 }
 
-/** The concept weight in the heading, times the share of the heading that the question accounts for. */
+/** The concept weight in the heading, times the share of the heading's words that the question accounts for. */
 function scoreHeadingFit(concepts, { heading }) {
   if (heading.hits.length === 0) return 0;
   const positions = new Set(heading.hits.flatMap((hit) => [hit.position, hit.position + hit.length - 1]));
-  return Math.min(1, positions.size / heading.termCount) * sumMatchedWeights(concepts, [heading]);
+  const wordCount = heading.text.split(' ').filter((term) => !NUMBER_TERM_PATTERN.test(term)).length;
+  return Math.min(1, positions.size / wordCount) * sumMatchedWeights(concepts, [heading]);
 }
 
 /** The weight of the question's adjacent concepts that are also adjacent in the chunk. */

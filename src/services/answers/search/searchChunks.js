@@ -1,6 +1,7 @@
 import { selectChunkTerms } from '../../../database/chunks.js';
 import { splitWords } from '../../indexing/terms/splitWords.js';
 import { createConcepts } from './concepts.js';
+import { correctFunctionWords } from './functionWordTypos.js';
 import { lookUpConcepts } from './lookUpConcepts.js';
 import { narrowScope } from './productScope.js';
 import { detectIntent } from './questionIntent.js';
@@ -15,12 +16,21 @@ export function resolveScope(indexes, text) {
   return { languages, ...narrowScope(indexes, text, languages[0]) };
 }
 
+/** A misspelled function word may change the intent and the phrases, so the corrected text is analyzed anew. */
+async function analyzeQuestion(database, text, scope) {
+  const [language] = scope.languages;
+  const findConcepts = (question) => lookUpConcepts(database, createConcepts(question, scope), scope);
+  const typedConcepts = await findConcepts(text);
+  const correctedText = correctFunctionWords(text, typedConcepts, language);
+  const foundConcepts = correctedText === text ? typedConcepts : await findConcepts(correctedText);
+  return { foundConcepts, intent: detectIntent(correctedText, foundConcepts, language) };
+}
+
 /** Returns the analyzed query, and the chunks that match it, best first and without their blocks. */
 export async function searchChunks(database, text, scope) {
   const [language] = scope.languages;
   const chunkCount = scope.indexes.reduce((sum, index) => sum + index.chunkCount, 0);
-  const foundConcepts = await lookUpConcepts(database, createConcepts(text, scope), scope);
-  const intent = detectIntent(text, foundConcepts, language);
+  const { foundConcepts, intent } = await analyzeQuestion(database, text, scope);
   const concepts = weighConcepts(foundConcepts, { chunkCount, intent, language });
   const query = { concepts, intent, languages: scope.languages };
 

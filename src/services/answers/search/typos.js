@@ -4,8 +4,12 @@ const MIN_CORRECTED_LENGTH = 4;
 const MIN_LENGTH_FOR_ANY_LETTER = 5;
 const MIN_LENGTH_FOR_LIKELY_EDITS = 6;
 const MIN_LENGTH_FOR_ANY_EDITS = 8;
+const MAX_EDIT_COUNT = 2;
+// The lower the cost, the more likely the typo.
+const COSTS = { swapOrDoubling: 1, likelyEdit: 2, anyEdit: 3, twoLikelyEdits: 4, anyTwoEdits: 5 };
 const DOUBLED_LETTER_PATTERN = /(.)\1/g;
 const VOWEL_PATTERN = /[aeiouy]/g;
+const SILENT_INITIAL_PATTERN = /^(k(?=n)|w(?=r))/;
 const KEYBOARD_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 const SIMILAR_SOUNDS = ['aeiouy', 'csz', 'ck', 'dt', 'fv'];
 
@@ -38,29 +42,36 @@ function isSubsequence(word, candidate) {
  */
 function computeTypoCost(word, candidate) {
   const editCount = distance(word, candidate);
-  if (editCount > 2) return Infinity;
-  if (collapseDoubles(word) === collapseDoubles(candidate) || isTransposition(word, candidate)) return 1;
+  if (editCount > MAX_EDIT_COUNT) return Infinity;
+  if (collapseDoubles(word) === collapseDoubles(candidate) || isTransposition(word, candidate))
+    return COSTS.swapOrDoubling;
   if (editCount === 1) {
     if (word.length < candidate.length) {
       const isLikely = removeVowels(word) === removeVowels(candidate) || candidate.startsWith(word);
-      return isLikely || word.length >= MIN_LENGTH_FOR_ANY_LETTER ? 2 : Infinity;
+      return isLikely || word.length >= MIN_LENGTH_FOR_ANY_LETTER ? COSTS.likelyEdit : Infinity;
     }
-    if (word.length > candidate.length) return word.length >= MIN_LENGTH_FOR_ANY_LETTER ? 2 : Infinity;
-    if (word.length >= MIN_LENGTH_FOR_LIKELY_EDITS && isLikelySubstitution(word, candidate)) return 2;
-    return word.length >= MIN_LENGTH_FOR_ANY_EDITS ? 3 : Infinity;
+    if (word.length > candidate.length)
+      return word.length >= MIN_LENGTH_FOR_ANY_LETTER ? COSTS.likelyEdit : Infinity;
+    if (word.length >= MIN_LENGTH_FOR_LIKELY_EDITS && isLikelySubstitution(word, candidate))
+      return COSTS.likelyEdit;
+    return word.length >= MIN_LENGTH_FOR_ANY_EDITS ? COSTS.anyEdit : Infinity;
   }
   if (word.length < MIN_LENGTH_FOR_LIKELY_EDITS) return Infinity;
   const hasOmissions = isSubsequence(word, candidate) && word.at(-1) === candidate.at(-1);
   const hasOtherVowels = candidate.length >= word.length && removeVowels(word) === removeVowels(candidate);
-  if (hasOmissions || hasOtherVowels) return 4;
-  return word.length > MIN_LENGTH_FOR_ANY_EDITS ? 5 : Infinity;
+  if (hasOmissions || hasOtherVowels) return COSTS.twoLikelyEdits;
+  return word.length > MIN_LENGTH_FOR_ANY_EDITS ? COSTS.anyTwoEdits : Infinity;
 }
 
 /** Returns the words of `vocabulary` that `word` is most likely a typo for. */
 export function findCorrections(word, vocabulary) {
+  const homophone = vocabulary.find(
+    (candidate) => candidate.slice(1) === word && SILENT_INITIAL_PATTERN.test(candidate),
+  );
+  if (homophone) return [homophone];
   if (word.length < MIN_CORRECTED_LENGTH) return [];
   const candidates = vocabulary.filter(
-    (candidate) => candidate[0] === word[0] && Math.abs(candidate.length - word.length) <= 2,
+    (candidate) => candidate[0] === word[0] && Math.abs(candidate.length - word.length) <= MAX_EDIT_COUNT,
   );
   const costs = candidates.map((candidate) => computeTypoCost(word, candidate));
   const minCost = Math.min(...costs);

@@ -46,8 +46,6 @@ function createWordSets(textsByLanguage) {
 const STOP_WORDS = createWordSets(STOP_WORD_TEXTS);
 const NEGATIONS = createWordSets(NEGATION_TEXTS);
 
-export const STOP_WORD_LANGUAGES = [...STOP_WORDS.keys()];
-
 export function isStopWord(word, language) {
   return STOP_WORDS.get(language)?.has(word) ?? false;
 }

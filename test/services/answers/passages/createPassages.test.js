@@ -28,7 +28,7 @@ test('skips a long introduction to reach the steps', async () => {
   const { ask } = await openLibraryWithManual([
     typesetPage('# Descaling', createFiller(14), '1. Pour in the descaler.', '2. Run the rinse programme.'),
   ]);
-  expect(formatAnswerText(await ask('how do I descale it'))).toContain(
+  expect(formatAnswerText(await ask('how can it be descaled'))).toContain(
     '1. Pour in the descaler.\n2. Run the rinse programme.',
   );
 });
@@ -105,7 +105,7 @@ test('keeps the warning that opens a section when it skips to the steps', async 
       '2. Rinse the tank.',
     ),
   ]);
-  expect((await ask('how do I descale it')).passages[0].blocks[0]).toEqual({
+  expect((await ask('how can it be descaled')).passages[0].blocks[0]).toEqual({
     type: 'warning',
     text: expect.stringContaining('The descaler irritates the skin.'),
   });

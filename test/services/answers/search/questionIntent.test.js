@@ -11,6 +11,8 @@ test.each([
   ['Clean the filters', 'procedure'],
   ['child lock', 'fact'],
   ['start button flashing', 'symptom'],
+  ['handle too stiff', 'symptom'],
+  ['I need to oil the hinge', 'procedure'],
   ['a puddle by the door', 'symptom'],
 ])('"%s" asks for a %s', (text, intent) => {
   const concepts = createConcepts(text, { languages: ['en'], nameTerms: new Set() });

@@ -1,6 +1,16 @@
 import { findCorrections } from '../../../../src/services/answers/search/typos.js';
 
-const VOCABULARY = ['break', 'clean', 'detergent', 'drawer', 'filter', 'shock', 'temperature', 'type'];
+const VOCABULARY = [
+  'break',
+  'clean',
+  'detergent',
+  'drawer',
+  'filter',
+  'shock',
+  'wrinkle',
+  'temperature',
+  'type',
+];
 
 test.each([
   ['a transposition', 'fitler', 'filter'],
@@ -8,6 +18,7 @@ test.each([
   ['a missing vowel', 'clen', 'clean'],
   ['a wrong vowel', 'detergant', 'detergent'],
   ['an adjacent key', 'filrer', 'filter'],
+  ['a missing silent initial', 'rinkle', 'wrinkle'],
   ['two edits in a long word', 'tempretature', 'temperature'],
 ])('corrects %s', (_, word, expectedWord) => {
   expect(findCorrections(word, VOCABULARY)).toEqual([expectedWord]);
