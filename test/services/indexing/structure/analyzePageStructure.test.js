@@ -201,13 +201,13 @@ describe('lists', () => {
   test('separates markers from wrapped items', () => {
     const layout = createLayout(
       placeLines(
-        ['1. Pull the drawer out as far', 'as it goes.', '2. Press the tab.', '▶ Rinse it.'],
+        ['1. Slide the sieve out as far', 'as it goes.', '2. Press the tab.', '▶ Rinse it.'],
         50,
         130,
       ),
     );
     expect(readItems(layout)).toEqual([
-      ['1.', 'Pull the drawer out as far as it goes.'],
+      ['1.', 'Slide the sieve out as far as it goes.'],
       ['2.', 'Press the tab.'],
       ['•', 'Rinse it.'],
     ]);
