@@ -25,8 +25,10 @@ export function createNodeFileStore(rootDirectory) {
     },
     appendBytes: (path, bytes) => writeFile(path, (target) => fs.appendFileSync(target, bytes)),
     importFile: (uri, path) => writeFile(path, (target) => fs.copyFileSync(fileURLToPath(uri), target)),
-    copyFile: (sourcePath, path) => writeFile(path, (target) => fs.copyFileSync(resolvePath(sourcePath), target)),
-    moveFile: (sourcePath, path) => writeFile(path, (target) => fs.renameSync(resolvePath(sourcePath), target)),
+    copyFile: (sourcePath, path) =>
+      writeFile(path, (target) => fs.copyFileSync(resolvePath(sourcePath), target)),
+    moveFile: (sourcePath, path) =>
+      writeFile(path, (target) => fs.renameSync(resolvePath(sourcePath), target)),
     deleteFile: async (path) => fs.rmSync(resolvePath(path), { force: true }),
     deleteDirectory: async (path) => fs.rmSync(resolvePath(path), { force: true, recursive: true }),
     getFileSize: async (path) => fs.statSync(resolvePath(path), { throwIfNoEntry: false })?.size ?? null,
