@@ -17,7 +17,8 @@ export function createNodeFileStore(rootDirectory) {
     async readRange(path, offset, length) {
       const descriptor = fs.openSync(resolvePath(path));
       try {
-        const bytes = new Uint8Array(length);
+        // The read overwrites every returned byte, so the memory is not zeroed first.
+        const bytes = new Uint8Array(Buffer.allocUnsafeSlow(length).buffer);
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
       } finally {
         fs.closeSync(descriptor);
