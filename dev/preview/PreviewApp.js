@@ -46,6 +46,10 @@ async function startPreview(showMessage) {
   window.dogear = { controls, adapters };
   if (searchParameters.get('scenario') === 'sample') {
     showMessage('Loading the sample home…');
+    // The sample home's owner has already answered the question about alerts.
+    controls.setState({
+      notificationPermission: searchParameters.get('notificationPermission') ?? 'granted',
+    });
     await loadSampleIfEmpty(adapters);
   }
   // The parameters apply once, so that a reload after "Delete all data" stays empty.

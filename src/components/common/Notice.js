@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.gap,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '56%' },
   action: {
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
